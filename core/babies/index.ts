@@ -1,0 +1,3 @@
+export * from './baby';
+export * from './babyForm';
+export * from './invite';

@@ -1,0 +1,7 @@
+export * from './breastFeed';
+export * from './commands';
+export * from './dayTotals';
+export * from './eventForm';
+export * from './eventTimes';
+export * from './newEvent';
+export * from './sleepTimer';

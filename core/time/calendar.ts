@@ -1,0 +1,25 @@
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS, toInstant } from './units';
+
+// Calendar dates are `YYYY-MM-DD` strings, so they read the same in every time zone.
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+/** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Lists every date from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => addDaysToDate(firstDate, index));
+}

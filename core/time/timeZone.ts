@@ -1,0 +1,84 @@
+import { tzOffset } from '@date-fns/tz';
+import { addDaysToDate } from './calendar';
+import type { Interval } from './intervals';
+import { DAY_MS, MINUTE_MS, toInstant } from './units';
+
+const MAX_CACHED_OFFSETS = 20_000;
+const dayOffsetCache = new Map<string, number>();
+
+function getDayStartOffset(dayIndex: number, timeZone: string): number {
+  const cacheKey = `${timeZone}/${dayIndex}`;
+  let offset = dayOffsetCache.get(cacheKey);
+  if (offset === undefined) {
+    if (dayOffsetCache.size >= MAX_CACHED_OFFSETS) dayOffsetCache.clear();
+    offset = tzOffset(timeZone, new Date(dayIndex * DAY_MS));
+    dayOffsetCache.set(cacheKey, offset);
+  }
+  return offset;
+}
+
+/** `Intl` lookups are slow, so only a UTC day with a transition is queried per instant. */
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const dayIndex = Math.floor(epochMs / DAY_MS);
+  const startOffset = getDayStartOffset(dayIndex, timeZone);
+  const hasTransition = startOffset !== getDayStartOffset(dayIndex + 1, timeZone);
+  return (hasTransition ? tzOffset(timeZone, new Date(epochMs)) : startOffset) * MINUTE_MS;
+}
+
+function toWallClockMs(epochMs: number, timeZone: string): number {
+  return epochMs + getOffsetMs(epochMs, timeZone);
+}
+
+/** Returns the `YYYY-MM-DD` date of `epochMs` in `timeZone`. */
+export function getLocalDate(epochMs: number, timeZone: string): string {
+  return toInstant(toWallClockMs(epochMs, timeZone)).slice(0, 10);
+}
+
+/** Returns the `HH:mm` time of `epochMs` in `timeZone`. */
+export function getLocalTime(epochMs: number, timeZone: string): string {
+  return toInstant(toWallClockMs(epochMs, timeZone)).slice(11, 16);
+}
+
+/** Returns wall-clock minutes since midnight (0 to 1439) of `epochMs` in `timeZone`. */
+export function getMinuteOfDay(epochMs: number, timeZone: string): number {
+  return Math.floor((toWallClockMs(epochMs, timeZone) % DAY_MS) / MINUTE_MS);
+}
+
+/**
+ * Converts a wall-clock `date` and `time` (`HH:mm` or `HH:mm:ss`) to epoch milliseconds.
+ * A repeated time resolves to its first occurrence, and a skipped time moves forward.
+ */
+export function toEpochMs(date: string, time: string, timeZone: string): number {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const beforeTransitionMs = wallClockMs - getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const afterTransitionMs = wallClockMs - getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const exactMatch = [beforeTransitionMs, afterTransitionMs].find(
+    (candidateMs) => toWallClockMs(candidateMs, timeZone) === wallClockMs,
+  );
+  return exactMatch ?? beforeTransitionMs;
+}
+
+/** Returns the interval from the start of `firstDate` to the end of `lastDate` in `timeZone`. */
+export function getDateRangeInterval(
+  firstDate: string,
+  lastDate: string,
+  timeZone: string,
+): Interval {
+  return {
+    startMs: toEpochMs(firstDate, '00:00', timeZone),
+    endMs: toEpochMs(addDaysToDate(lastDate, 1), '00:00', timeZone),
+  };
+}
+
+export function getDayInterval(date: string, timeZone: string): Interval {
+  return getDateRangeInterval(date, date, timeZone);
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,88 @@
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "babies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"owner_id" text NOT NULL,
+	"wrapped_key" "bytea" NOT NULL,
+	"profile" "bytea" NOT NULL,
+	"time_zone" text NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"generation" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"baby_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_baby_id_user_id_pk" PRIMARY KEY("baby_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"hit_count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"baby_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" text
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"baby_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"start_at" timestamp (3) with time zone,
+	"is_open_sleep" boolean NOT NULL,
+	"payload" "bytea" NOT NULL,
+	CONSTRAINT "records_baby_id_id_kind_pk" PRIMARY KEY("baby_id","id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email_hash" text NOT NULL,
+	"profile" "bytea" NOT NULL,
+	"language" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone,
+	"premium_ends_at" timestamp (3) with time zone,
+	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_hash_unique" UNIQUE("email_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "babies" ADD CONSTRAINT "babies_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
+CREATE INDEX "sessions_previous_token_hash_index" ON "sessions" USING btree ("previous_token_hash");--> statement-breakpoint
+CREATE INDEX "babies_owner_id_index" ON "babies" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invites_baby_id_index" ON "invites" USING btree ("baby_id");--> statement-breakpoint
+CREATE INDEX "invites_used_by_index" ON "invites" USING btree ("used_by");--> statement-breakpoint
+CREATE INDEX "records_baby_id_revision_index" ON "records" USING btree ("baby_id","revision");--> statement-breakpoint
+CREATE INDEX "records_baby_id_kind_start_at_index" ON "records" USING btree ("baby_id","kind","start_at");--> statement-breakpoint
+CREATE INDEX "records_open_sleep_index" ON "records" USING btree ("baby_id") WHERE is_open_sleep;

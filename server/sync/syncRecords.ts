@@ -1,0 +1,93 @@
+import { getRecordKey, type Change } from '@aydede/core/records';
+import {
+  isOpenSleep,
+  mergeChanges,
+  parseChange,
+  toCareEvent,
+  type SyncReply,
+  type SyncRequest,
+} from '@aydede/core/sync';
+import { toInstant } from '@aydede/core/time';
+import { requireMember, type BabyAccess } from '../babies/access';
+import type { ServerContext } from '../context';
+import { runTransaction } from '../database/connection';
+import { loadRecordSet } from './loadRecordSet';
+import { readChangePage, type ChangePage } from './queries';
+import { writeRows } from './recordRows';
+
+interface PushResult {
+  /** `access.revision` is the revision before the push. */
+  access: BabyAccess;
+  written: Change[];
+  /** The current version of every pushed record, so that the loser of a conflict gets the winner. */
+  winners: Change[];
+}
+
+async function pushChanges(
+  context: ServerContext,
+  userId: string,
+  babyId: string,
+  changes: Change[],
+): Promise<PushResult> {
+  if (changes.length === 0) {
+    return { access: await requireMember(context, userId, babyId), written: [], winners: [] };
+  }
+  return runTransaction(context.pool, async (client) => {
+    const access = await requireMember(context, userId, babyId, client);
+    const recordSet = await loadRecordSet(client, access, changes);
+    mergeChanges(recordSet, changes, context.getNowMs());
+    const modified = recordSet.listModified();
+    if (modified.length > 0) await writeRows(client, access, modified);
+    return {
+      access,
+      written: modified.map(({ change }) => change),
+      winners: changes.flatMap(
+        ({ kind, record }) => recordSet.getEntry(kind, record.id)?.change ?? [],
+      ),
+    };
+  });
+}
+
+function announceChanges({ realtime }: ServerContext, { access, written }: PushResult): void {
+  const details = { babyId: access.babyId, revision: access.revision + written.length };
+  if (written.length > 0) realtime.publish(access.memberIds, { type: 'care.changed', ...details });
+  if (written.map(toCareEvent).some(isOpenSleep)) {
+    realtime.publish(access.memberIds, { type: 'sleep.started', ...details });
+  }
+}
+
+async function pullChanges(
+  context: ServerContext,
+  { access, written }: PushResult,
+  cursor: number,
+): Promise<ChangePage> {
+  if (cursor === access.revision)
+    return { cursor: cursor + written.length, more: false, changes: written };
+  // A cursor ahead of the server predates a restore, so the client needs everything again.
+  return readChangePage(context, access, cursor > access.revision ? 0 : cursor);
+}
+
+export async function syncRecords(
+  context: ServerContext,
+  userId: string,
+  request: SyncRequest,
+): Promise<SyncReply> {
+  const results = request.changes.map((change) => parseChange(change, request.babyId, userId));
+  const validChanges = results.flatMap((result) => ('change' in result ? result.change : []));
+  const push = await pushChanges(context, userId, request.babyId, validChanges);
+  announceChanges(context, push);
+  const page = await pullChanges(context, push, request.cursor);
+  const changesByKey = new Map(
+    [...push.winners, ...page.changes].map((change) => [
+      getRecordKey(change.kind, change.record.id),
+      change,
+    ]),
+  );
+  return {
+    ...page,
+    changes: [...changesByKey.values()],
+    rejected: results.flatMap((result) => ('rejection' in result ? result.rejection : [])),
+    serverTime: toInstant(context.getNowMs()),
+    generation: push.access.generation,
+  };
+}

@@ -1,0 +1,74 @@
+import type { User, UserUpdate } from '@aydede/core/auth';
+import { eq } from 'drizzle-orm';
+import { nanoid } from 'nanoid';
+import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
+import { users, type UserRow } from './tables';
+
+type UserProfile = Pick<User, 'email' | 'displayName'>;
+
+export function decryptProfile(
+  { keyring }: ServerContext,
+  row: Pick<UserRow, 'id' | 'profile'>,
+): UserProfile {
+  return keyring.userDataCipher.decryptJson(row.id, row.profile);
+}
+
+function getActivePlan({ premiumEndsAt, trialEndsAt }: UserRow, nowMs: number): User['plan'] {
+  if (premiumEndsAt && premiumEndsAt.getTime() > nowMs) return 'premium';
+  return trialEndsAt && trialEndsAt.getTime() > nowMs ? 'trial' : 'free';
+}
+
+function toUser(context: ServerContext, row: UserRow | undefined): User {
+  if (!row) throw new HttpError(401, 'unauthorized', 'The account does not exist');
+  return {
+    ...decryptProfile(context, row),
+    id: row.id,
+    language: row.language,
+    timeZone: row.timeZone,
+    plan: getActivePlan(row, context.getNowMs()),
+    trialEndsAt: row.trialEndsAt?.toISOString() ?? null,
+    storageUsedBytes: row.storageUsedBytes,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getUser(context: ServerContext, userId: string): Promise<User> {
+  const [row] = await context.db.select().from(users).where(eq(users.id, userId));
+  return toUser(context, row);
+}
+
+export async function findOrCreateUser(
+  context: ServerContext,
+  { email, language, timeZone }: Pick<User, 'email' | 'language' | 'timeZone'>,
+): Promise<User> {
+  const id = nanoid();
+  const emailHash = context.keyring.hashValue('email', email);
+  const profile = context.keyring.userDataCipher.encryptJson(id, { email, displayName: '' });
+  const [row] = await context.db
+    .insert(users)
+    .values({ id, emailHash, profile, language, timeZone, createdAt: new Date(context.getNowMs()) })
+    // The no-op update makes `returning` yield the existing row.
+    .onConflictDoUpdate({ target: users.emailHash, set: { emailHash } })
+    .returning();
+  return toUser(context, row);
+}
+
+export async function updateUser(
+  context: ServerContext,
+  userId: string,
+  update: UserUpdate,
+): Promise<User> {
+  const user = await getUser(context, userId);
+  if (Object.keys(update).length === 0) return user;
+  const { displayName, ...columns } = update;
+  const profile = displayName
+    ? context.keyring.userDataCipher.encryptJson(userId, { email: user.email, displayName })
+    : undefined;
+  const [row] = await context.db
+    .update(users)
+    .set({ ...columns, profile })
+    .where(eq(users.id, userId))
+    .returning();
+  return toUser(context, row);
+}

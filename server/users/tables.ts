@@ -1,0 +1,23 @@
+import type { Language } from '@aydede/core/text';
+import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
+import { bytea, timestamptz } from '../database/columns';
+
+export const users = pgTable('users', {
+  id: text().primaryKey(),
+  emailHash: text().notNull().unique('users_email_hash_unique'),
+  /** Encrypted `UserProfile`. */
+  profile: bytea().notNull(),
+  language: text().$type<Language>().notNull(),
+  timeZone: text().notNull(),
+  trialEndsAt: timestamptz(),
+  premiumEndsAt: timestamptz(),
+  storageUsedBytes: bigint({ mode: 'number' }).notNull().default(0),
+  createdAt: timestamptz().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+/** A column whose row is deleted together with the user. */
+export const createUserIdColumn = () =>
+  text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });

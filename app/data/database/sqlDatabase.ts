@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's asynchronous API that the app uses. */
+export interface SqlDatabase {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { CompanionServices } from './types';
+
+export function createCompanionServices(): CompanionServices {
+  return {};
+}

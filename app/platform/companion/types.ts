@@ -1,0 +1,1 @@
+export type CompanionServices = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { DocumentsServices } from './types';
+
+export function createDocumentsServices(): DocumentsServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type DocumentsServices = Record<never, never>;

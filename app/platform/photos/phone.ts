@@ -1,0 +1,5 @@
+import type { PhotosServices } from './types';
+
+export function createPhotosServices(): PhotosServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type PhotosServices = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { PushServices } from './types';
+
+export function createPushServices(): PushServices {
+  return {};
+}

@@ -1,0 +1,49 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { NightSky } from '@/components/brand/NightSky';
+import { CrashNotice, ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { DialogHost } from '@/components/shell/DialogHost';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { FONT_ASSETS } from '@/constants/fonts';
+import { bootstrapApp } from '@/data/bootstrap';
+import { queryClient } from '@/data/queryClient';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { PlatformServices } from '@/platform/services';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: PlatformServices }) {
+  const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (status !== 'loading') return SplashScreen.hide();
+    Promise.all([bootstrapApp(services), loadFonts(FONT_ASSETS)]).then(
+      () => setStatus('ready'),
+      () => setStatus('failed'),
+    );
+  }, [services, status]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <StatusBar style="light" />
+        <NightSky />
+        {status === 'failed' && <CrashNotice onRetry={() => setStatus('loading')} />}
+        {status === 'ready' && (
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+            <ToastHost />
+            <DialogHost />
+          </QueryClientProvider>
+        )}
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function BriefingEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CommunityLink() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompanionEffects() {
+  return null;
+}

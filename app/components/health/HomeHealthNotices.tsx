@@ -1,0 +1,3 @@
+export function HomeHealthNotices() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarketLink() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotosLink() {
+  return null;
+}

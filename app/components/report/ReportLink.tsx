@@ -1,0 +1,3 @@
+export function ReportLink() {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { PlanEffects } from '@/components/account/PlanEffects';
+import { BriefingEffects } from '@/components/briefing/BriefingEffects';
+import { CompanionEffects } from '@/components/companion/CompanionEffects';
+import { ReminderEffects } from '@/components/health/ReminderEffects';
+import { PhotoUploadEffects } from '@/components/photos/PhotoUploadEffects';
+import { useReconnect } from '@/hooks/useReconnect';
+
+/** Background work that lasts as long as the signed-in session. It renders nothing. */
+export function AccountEffects() {
+  useReconnect();
+  return (
+    <>
+      <PlanEffects />
+      <ReminderEffects />
+      <BriefingEffects />
+      <PhotoUploadEffects />
+      <CompanionEffects />
+    </>
+  );
+}

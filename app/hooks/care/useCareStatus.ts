@@ -1,0 +1,5 @@
+import { useRecordQuery } from '../useRecords';
+
+export function useCareStatus(babyId: string) {
+  return useRecordQuery(babyId, 'careEvent', ['status'], (reader) => reader.getCareStatus(babyId));
+}

@@ -1,0 +1,3 @@
+import type { sounds as english } from '../en/sounds';
+
+export const sounds: typeof english = {};

@@ -1,0 +1,62 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { AccountEffects } from '@/components/shell/AccountEffects';
+import { TRANSITION_MS } from '@/constants/theme';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { useOptionalBaby } from '@/stores/babies';
+import { useSessionStore } from '@/stores/session';
+import { useInviteLinks } from './inviteLinks';
+import { MainRoute } from './MainRoute';
+import { navigationRef } from './navigationRef';
+import { ROUTES } from './routes';
+import type { RouteDefinition } from './routeTypes';
+
+const Stack = createNativeStackNavigator();
+const TRANSPARENT_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: 'transparent' },
+};
+
+function renderRoutes(scope: RouteDefinition['scope']) {
+  return Object.entries(ROUTES)
+    .filter(([, route]) => route.scope === scope)
+    .map(([name, route]) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        getComponent={route.getComponent as () => ComponentType}
+      />
+    ));
+}
+
+export function RootNavigator() {
+  const isSignedIn = useSessionStore((state) => state.account !== null);
+  const babyId = useOptionalBaby()?.id;
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  useInviteLinks(isSignedIn);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={TRANSPARENT_THEME}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, animationDuration: TRANSITION_MS }}
+      >
+        <Stack.Screen
+          name="Main"
+          navigationKey={String(isSignedIn)}
+          component={isSignedIn ? MainRoute : SignInScreen}
+        />
+        {isSignedIn && renderRoutes('account')}
+        {isSignedIn && babyId !== undefined && (
+          <Stack.Group navigationKey={babyId}>{renderRoutes('baby')}</Stack.Group>
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <AccountEffects />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootStackParamList } from './routes';
+
+/** For navigation from outside a screen, such as a deep link or a notification. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();

@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/platform/account/types';
+
+export function createDevAccountServices(): AccountServices {
+  return {};
+}

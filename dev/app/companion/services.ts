@@ -1,0 +1,5 @@
+import type { CompanionServices } from '@/platform/companion/types';
+
+export function createDevCompanionServices(): CompanionServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentsServices } from '@/platform/documents/types';
+
+export function createDevDocumentsServices(): DocumentsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotosServices } from '@/platform/photos/types';
+
+export function createDevPhotosServices(): PhotosServices {
+  return {};
+}

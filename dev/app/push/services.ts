@@ -1,0 +1,5 @@
+import type { PushServices } from '@/platform/push/types';
+
+export function createDevPushServices(): PushServices {
+  return {};
+}

@@ -1,0 +1,16 @@
+import type { ServerContext } from '@aydede/server/context';
+import type { App } from '@aydede/server/http/app';
+import cors from '@fastify/cors';
+
+/** Adds what only the development server has. */
+export async function extendDevApp(app: App, _context: ServerContext): Promise<void> {
+  // The browser preview runs on another origin; the phone app needs neither header.
+  await app.register(cors, {
+    origin: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  });
+}

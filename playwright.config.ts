@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  reporter: 'list',
+  workers: 2,
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000 },
+});

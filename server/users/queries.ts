@@ -1,7 +1,9 @@
 import type { User, UserUpdate } from '@aydede/core/auth';
+import { getActivePlan, type PlanState } from '@aydede/core/plans';
 import { eq } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
 import { users, type UserRow } from './tables';
 
@@ -14,28 +16,50 @@ export function decryptProfile(
   return keyring.userDataCipher.decryptJson(row.id, row.profile);
 }
 
-function getActivePlan({ premiumEndsAt, trialEndsAt }: UserRow, nowMs: number): User['plan'] {
-  if (premiumEndsAt && premiumEndsAt.getTime() > nowMs) return 'premium';
-  return trialEndsAt && trialEndsAt.getTime() > nowMs ? 'trial' : 'free';
+function requireRow(row: UserRow | undefined): UserRow {
+  if (!row) throw new HttpError(401, 'unauthorized', 'The account does not exist');
+  return row;
 }
 
-function toUser(context: ServerContext, row: UserRow | undefined): User {
-  if (!row) throw new HttpError(401, 'unauthorized', 'The account does not exist');
+export function toPlanState(row: UserRow, nowMs: number): PlanState {
+  const endInstants = {
+    trialEndsAt: row.trialEndsAt?.toISOString() ?? null,
+    premiumEndsAt: row.premiumEndsAt?.toISOString() ?? null,
+  };
+  return { plan: getActivePlan(endInstants, nowMs), ...endInstants };
+}
+
+function toUser(context: ServerContext, row: UserRow): User {
+  const { plan, trialEndsAt } = toPlanState(row, context.getNowMs());
   return {
     ...decryptProfile(context, row),
     id: row.id,
     language: row.language,
     timeZone: row.timeZone,
-    plan: getActivePlan(row, context.getNowMs()),
-    trialEndsAt: row.trialEndsAt?.toISOString() ?? null,
+    plan,
+    trialEndsAt,
     storageUsedBytes: row.storageUsedBytes,
     createdAt: row.createdAt.toISOString(),
   };
 }
 
+export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
+  const [row] = await db.select().from(users).where(eq(users.id, userId));
+  return requireRow(row);
+}
+
+/** Returns the user's row, locked until `transaction` ends. */
+export async function lockUser(transaction: Database, userId: string): Promise<UserRow> {
+  const [row] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return requireRow(row);
+}
+
 export async function getUser(context: ServerContext, userId: string): Promise<User> {
-  const [row] = await context.db.select().from(users).where(eq(users.id, userId));
-  return toUser(context, row);
+  return toUser(context, await getUserRow(context.db, userId));
 }
 
 export async function findOrCreateUser(
@@ -51,7 +75,7 @@ export async function findOrCreateUser(
     // The no-op update makes `returning` yield the existing row.
     .onConflictDoUpdate({ target: users.emailHash, set: { emailHash } })
     .returning();
-  return toUser(context, row);
+  return toUser(context, requireRow(row));
 }
 
 export async function updateUser(
@@ -70,5 +94,5 @@ export async function updateUser(
     .set({ ...columns, profile })
     .where(eq(users.id, userId))
     .returning();
-  return toUser(context, row);
+  return toUser(context, requireRow(row));
 }

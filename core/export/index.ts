@@ -1,0 +1,2 @@
+export * from './careLogCsv';
+export * from './jsonFormat';

@@ -9,14 +9,22 @@ import {
 } from '../fields';
 import { noteSchema, recordBaseSchema } from './base';
 
+export const MAX_DUE_AGE_DAYS = 7000;
+export const MAX_DOSE_TIMES = 12;
+export const ALLERGY_SEVERITIES = ['mild', 'moderate', 'severe'] as const;
+export const MILESTONE_AREAS = ['motor', 'social', 'language', 'cognitive'] as const;
+export type MilestoneArea = (typeof MILESTONE_AREAS)[number];
+
 const nameSchema = createTextSchema(120).min(1);
 
 export const vaccineSchema = recordBaseSchema
   .extend({
     code: idSchema,
     name: nameSchema,
-    dueAgeDays: z.int().min(0).max(7000),
+    dueAgeDays: z.int().min(0).max(MAX_DUE_AGE_DAYS),
     givenAt: dateSchema.nullish(),
+    /** Set when `givenAt` is the due date, because the dose was marked without its real date. */
+    isDateEstimated: z.boolean().nullish(),
   })
   .refine(({ id, code }) => id === code, createIssue('idMismatch', 'id'));
 export type Vaccine = z.infer<typeof vaccineSchema>;
@@ -31,7 +39,7 @@ export type Appointment = z.infer<typeof appointmentSchema>;
 
 export const allergySchema = recordBaseSchema.extend({
   substance: nameSchema,
-  severity: z.enum(['mild', 'moderate', 'severe']),
+  severity: z.enum(ALLERGY_SEVERITIES),
 });
 export type Allergy = z.infer<typeof allergySchema>;
 
@@ -76,7 +84,7 @@ export type Tooth = z.infer<typeof toothSchema>;
 export const milestoneSchema = recordBaseSchema
   .extend({
     code: idSchema,
-    area: z.enum(['motor', 'social', 'language', 'cognitive']),
+    area: z.enum(MILESTONE_AREAS),
     achievedAt: dateSchema.nullish(),
   })
   .refine(({ id, code }) => id === code, createIssue('idMismatch', 'id'));

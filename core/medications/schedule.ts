@@ -1,0 +1,102 @@
+import type { Dose, Medication } from '../records';
+import {
+  getDayInterval,
+  getLocalDate,
+  HOUR_MS,
+  listDates,
+  toEpochMs,
+  toInstant,
+  type Interval,
+} from '../time';
+
+/** A dose counts as due from this long before its time. */
+const DUE_LEAD_MS = HOUR_MS;
+/** A dose that nobody recorded stays due for this long after its time. */
+export const DOSE_DUE_PERIOD_MS = 6 * HOUR_MS;
+
+/** One scheduled time of a medication on one date. */
+export interface DoseSlot {
+  medication: Medication;
+  scheduledAt: string;
+  /** Every dose recorded for this slot; two carers who were offline can each add one. */
+  doses: Dose[];
+}
+
+type Course = Pick<Medication, 'startDate' | 'endDate'>;
+
+export function getCourseStatus(
+  { startDate, endDate }: Course,
+  date: string,
+): 'upcoming' | 'active' | 'ended' {
+  if (date < startDate) return 'upcoming';
+  return endDate && date > endDate ? 'ended' : 'active';
+}
+
+export function listActiveMedications<Item extends Course>(
+  medications: readonly Item[],
+  date: string,
+): Item[] {
+  return medications.filter((medication) => getCourseStatus(medication, date) === 'active');
+}
+
+/**
+ * Lists the slots of `medication` on `date`. A dose belongs to the slot nearest to its
+ * `scheduledAt`, so that editing the times does not make a given dose due again.
+ */
+export function listDoseSlots(
+  medication: Medication,
+  doses: readonly Dose[],
+  date: string,
+  timeZone: string,
+): DoseSlot[] {
+  if (getCourseStatus(medication, date) !== 'active') return [];
+  const instants = medication.times.map((time) => toInstant(toEpochMs(date, time, timeZone)));
+  const slots = [...new Set(instants)]
+    .sort()
+    .map((scheduledAt): DoseSlot => ({ medication, scheduledAt, doses: [] }));
+  for (const dose of doses.filter(({ medicationId }) => medicationId === medication.id)) {
+    const doseMs = Date.parse(dose.scheduledAt ?? dose.at);
+    if (getLocalDate(doseMs, timeZone) !== date) continue;
+    const getDistanceMs = (slot: DoseSlot) => Math.abs(Date.parse(slot.scheduledAt) - doseMs);
+    const [nearestSlot] = [...slots].sort(
+      (first, second) => getDistanceMs(first) - getDistanceMs(second),
+    );
+    nearestSlot?.doses.push(dose);
+  }
+  return slots;
+}
+
+function getDueInterval(nowMs: number): Interval {
+  return { startMs: nowMs - DOSE_DUE_PERIOD_MS, endMs: nowMs + DUE_LEAD_MS };
+}
+
+function isSlotWithin({ scheduledAt }: DoseSlot, { startMs, endMs }: Interval): boolean {
+  return Date.parse(scheduledAt) >= startMs && Date.parse(scheduledAt) < endMs;
+}
+
+/** Lists today's slots by time, with those across midnight that are within their due period. */
+export function listCurrentDoseSlots(
+  medications: readonly Medication[],
+  doses: readonly Dose[],
+  nowMs: number,
+  timeZone: string,
+): DoseSlot[] {
+  const today = getDayInterval(getLocalDate(nowMs, timeZone), timeZone);
+  const dueInterval = getDueInterval(nowMs);
+  return listDates(
+    getLocalDate(dueInterval.startMs, timeZone),
+    getLocalDate(dueInterval.endMs, timeZone),
+  )
+    .flatMap((date) =>
+      medications.flatMap((medication) => listDoseSlots(medication, doses, date, timeZone)),
+    )
+    .filter((slot) => isSlotWithin(slot, today) || isSlotWithin(slot, dueInterval))
+    .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt));
+}
+
+/** Whether `slot` is due and not recorded, or was recorded more than once. */
+export function needsAttention(slot: DoseSlot, nowMs: number): boolean {
+  return slot.doses.length === 0
+    ? isSlotWithin(slot, getDueInterval(nowMs))
+    : slot.doses.length > 1;
+}

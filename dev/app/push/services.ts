@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
+import { createPushServices } from '@/platform/push/phone';
 import type { PushServices } from '@/platform/push/types';
+import { createBrowserPushGateway } from './browserPushGateway';
 
 export function createDevPushServices(): PushServices {
-  return {};
+  return Platform.OS === 'web' ? { push: createBrowserPushGateway() } : createPushServices();
 }

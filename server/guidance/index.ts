@@ -1,3 +1,4 @@
 import type { ServerArea } from '../area';
+import { aiRequestsExportSection } from './history';
 
-export const guidanceArea: ServerArea = {};
+export const guidanceArea: ServerArea = { exportSections: [aiRequestsExportSection] };

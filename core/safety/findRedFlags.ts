@@ -1,0 +1,56 @@
+import { isAsserted, isMentioned, normalizeMessage } from '../phrases';
+import { rankRedFlags, type RedFlag } from './redFlag';
+import { AIRWAY_RULES } from './rules/airway';
+import { DIGESTION_RULES } from './rules/digestion';
+import { ILLNESS_RULES } from './rules/illness';
+import { INJURY_RULES } from './rules/injury';
+import { NEUROLOGY_RULES } from './rules/neurology';
+import { PARENT_RULES } from './rules/parent';
+import type { RedFlagRule } from './rules/rule';
+import { FEVER } from './rules/sharedSigns';
+import { readStatedAgeDays } from './statedAge';
+import { assessTemperature, FEVER_CELSIUS, readTemperatures } from './temperature';
+
+/** Within a level, the first matching rule supplies the advice, so specific causes come first. */
+const RULES = [
+  ...PARENT_RULES,
+  ...INJURY_RULES,
+  ...AIRWAY_RULES,
+  ...NEUROLOGY_RULES,
+  ...DIGESTION_RULES,
+  ...ILLNESS_RULES,
+];
+
+function matchesRule(rule: RedFlagRule, message: string, ageDays: number | null): boolean {
+  const { minAgeDays = 0, maxAgeDays = Infinity, context = [], unless } = rule;
+  return (
+    (ageDays === null || (ageDays >= minAgeDays && ageDays < maxAgeDays)) &&
+    (rule.signs?.some((sign) => isAsserted(message, sign)) ?? true) &&
+    context.every((pattern) => isAsserted(message, pattern)) &&
+    !(unless && isMentioned(message, unless))
+  );
+}
+
+/**
+ * Finds the signs in `text` that need urgent care, most severe first. If the text states a
+ * younger age than `ageDays`, such as a sibling's, that age applies. With no age at all, the
+ * rules of every age apply.
+ */
+export function findRedFlags(text: string, ageDays: number | null): RedFlag[] {
+  const message = normalizeMessage(text);
+  if (message === '') return [];
+  const knownAges = [ageDays, readStatedAgeDays(message)].filter((age) => age !== null);
+  const effectiveAgeDays = knownAges.length > 0 ? Math.min(...knownAges) : null;
+  const temperatures = readTemperatures(message);
+  // A reading outranks the word: "ateşi 37,2" reports a temperature, not a fever.
+  const hasFever =
+    temperatures.length > 0
+      ? temperatures.some((celsius) => celsius >= FEVER_CELSIUS)
+      : isAsserted(message, FEVER);
+  return rankRedFlags([
+    ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),
+    ...RULES.filter((rule) => hasFever || !rule.needsFever)
+      .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
+      .map(({ code, level }) => ({ code, level })),
+  ]);
+}

@@ -1,0 +1,4 @@
+export * from './advice';
+export * from './findRedFlags';
+export * from './redFlag';
+export * from './temperature';

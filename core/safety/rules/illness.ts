@@ -1,0 +1,168 @@
+import { compilePhrasePair, compilePhrases } from '../../phrases';
+import { THREE_MONTHS_DAYS } from '../temperature';
+import type { RedFlagRule } from './rule';
+import { CANNOT, LETHARGY, NOT, POOR_FEEDING, RASH, VOMIT } from './sharedSigns';
+
+const TWO_YEARS_DAYS = 730;
+const JAUNDICE_SIGNS = [
+  compilePhrases(
+    'jaundice*, (looks|looking|still|hes|shes) (a bit |quite |very |really |more )?yellow*, sarili(k|g)*, sarardi, hala (sari|sapsari)',
+  ),
+  compilePhrasePair(
+    'skin, whites, face, palms, soles, cildi, teni, yuzu, goz* ak*, goz* beyaz*, avuc*, taban*, vucudu',
+    'yellow, yellowish, sari, sapsari, sarar*, sarimsi',
+  ),
+];
+const YELLOW_DISCHARGE = compilePhrases('crust*, flake*, scal(e|y)*, kabuk*, capak*');
+
+export const ILLNESS_RULES: RedFlagRule[] = [
+  {
+    code: 'nonBlanchingRash',
+    level: 'call112',
+    signs: [
+      compilePhrases(`${NOT} (fade|fading|blanch*|disappear*|go away|go white|vanish|change), still (see|there|visible|show*), stay*, remain*,
+      solm(uyor|adi|ayan)*, kaybolm(uyor|adi|ayan)*, gecmiyor, gitmiyor, beyazlamiyor, rengi (degismiyor|acilmiyor)`),
+    ],
+    context: [
+      compilePhrases(RASH),
+      compilePhrases('glass, tumbler, press*, push*, barda(k|g)*, bas(inca|tir|tig|iyorum|tim)*'),
+    ],
+  },
+  {
+    code: 'nonBlanchingRash',
+    level: 'call112',
+    signs: [
+      compilePhrases(`non ?blanching, petechia*, purpur*, petesi*, (rash|spots|dots) ~ ${NOT} (fade|fading|blanch*), fail* ~ glass test, solmayan,
+      (purple|purplish|bruise like) ~ (rash|spots|dots|blotch*|pinprick*), (rash|spots|dots) ~ (purple|like bruises),
+      (mor|morumsu) ~ (lekeler|dokuntu|benek|nokta)*`),
+    ],
+  },
+  { code: 'youngInfantFever', level: 'emergency', needsFever: true, maxAgeDays: THREE_MONTHS_DAYS },
+  {
+    code: 'seriousIllness',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        '(left|locked|forgot*) ~ in ~ car, heat ?stroke, sun ?stroke, (sicak|gunes) carp*, arabada ~ (unut*|kilitli)',
+      ),
+    ],
+  },
+  {
+    code: 'seriousIllness',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        'mottled, blotchy and cold, light hurts, (bright )?lights? ~ (hurt|bother)*, delirious, alacali, isi(k|g)* ~ (rahatsiz|bakamiyor), sayikl*',
+      ),
+    ],
+    needsFever: true,
+  },
+  { code: 'jaundice', level: 'emergency', signs: JAUNDICE_SIGNS, maxAgeDays: 2 },
+  {
+    code: 'jaundice',
+    level: 'emergency',
+    signs: JAUNDICE_SIGNS,
+    context: [
+      compilePhrases(
+        'palms, soles, legs, feet, sleepy, worse, spread*, avuc*, taban*, bacak*, ayak*, uykulu, artti, artiyor, yayil*',
+      ),
+    ],
+    unless: YELLOW_DISCHARGE,
+  },
+  {
+    code: 'jaundice',
+    level: 'doctorToday',
+    signs: JAUNDICE_SIGNS,
+    minAgeDays: 14,
+    unless: YELLOW_DISCHARGE,
+  },
+  {
+    code: 'fever',
+    level: 'doctorToday',
+    signs: [
+      compilePhrases(`([3-9]|three|four|five|six|seven) days, (fourth|fifth|sixth|[4-7] th) day, day ([4-9]|four|five|six), (for|over|nearly|almost) a week,
+      ([3-9]|uc|dort|bes|alti|yedi) gun(dur|den)?, (dorduncu|besinci|altinci|[4-7] .) gun*, haftadir`),
+    ],
+    needsFever: true,
+    unless: compilePhrases(
+      'fever ~ (gone|broke|went|ended|stopped|cleared), ates* ~ (dustu|gecti|dusunce)',
+    ),
+  },
+  {
+    code: 'fever',
+    level: 'doctorToday',
+    signs: [
+      compilePhrasePair(
+        'fever*, temp*, ates*',
+        '(2|two|couple of) days, third day, (2|iki) gundur, 48 (hours|saat*)',
+      ),
+    ],
+    needsFever: true,
+    maxAgeDays: TWO_YEARS_DAYS,
+  },
+  {
+    code: 'seriousIllness',
+    level: 'doctorToday',
+    signs: [
+      LETHARGY,
+      POOR_FEEDING,
+      compilePhrases(
+        'rigors, shiver*, pale, limping, swollen (knee|joint|ankle|leg|arm), titri*, titreme*, solgun, topall*, (dizi|eklemi) ~ sis*',
+      ),
+    ],
+    needsFever: true,
+  },
+  {
+    code: 'seriousIllness',
+    level: 'doctorToday',
+    signs: [
+      POOR_FEEDING,
+      compilePhrases(
+        `${VOMIT}, ${RASH}, diarrhea, pale, (feels|is) cold, cold to, thirsty, ishal*, solgun, buz gibi, cok su ic*`,
+      ),
+    ],
+    context: [LETHARGY],
+  },
+  {
+    code: 'seriousIllness',
+    level: 'doctorToday',
+    signs: [
+      compilePhrases(`letharg*, listless, something ~ (seriously|really|very|terribly) wrong, (looks|seems) (really|very|seriously) (ill|unwell|sick),
+      ciddi bir (sey|sorun|terslik) (var|oldugunu), bir seyler ~ ters, cok (kotu|hasta) gorunuyor`),
+    ],
+  },
+  {
+    code: 'infection',
+    level: 'doctorToday',
+    signs: [
+      compilePhrases(
+        'pus, smell*, stink*, foul, red, redness, iltihap*, irin*, koku*, kizar*, kipkirmizi',
+      ),
+    ],
+    context: [compilePhrases('navel, belly ?button, umbilic*, cord, stump, gobe(k|g)*')],
+    maxAgeDays: THREE_MONTHS_DAYS,
+  },
+  {
+    code: 'infection',
+    level: 'doctorToday',
+    signs: [
+      compilePhrasePair(
+        'eye, eyes, eyelid*, goz, gozu*, gozleri*',
+        'swollen, swelling, puffed, sis, sis(ti|mis|lik)*',
+      ),
+    ],
+    context: [
+      compilePhrases(
+        'pus, shut, discharge, red, fever, iltihap*, irin*, akinti*, kapan*, acamiyor, kizar*, ates*',
+      ),
+    ],
+  },
+  {
+    code: 'infection',
+    level: 'doctorToday',
+    signs: [
+      compilePhrases(`red (streak|line)* ~ (spread*|up), redness ~ spread*, (swelling|swollen) ~ behind ~ ear, ${CANNOT} (pee|wee|pass urine),
+      kizariklik ~ yayil*, kula(k|g)* arkasi* ~ sis*`),
+    ],
+  },
+];

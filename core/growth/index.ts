@@ -1,0 +1,4 @@
+export * from './growthPoints';
+export * from './measurementForm';
+export * from './percentile';
+export * from './whoStandards';

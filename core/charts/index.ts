@@ -1,0 +1,4 @@
+export * from './barChart';
+export * from './growthChart';
+export type { ChartSize, Point, Rectangle, ValueTick } from './layout';
+export * from './sleepChart';

@@ -1,8 +1,26 @@
+import { createPublicKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 
 const commaListSchema = z
   .string()
   .transform((list) => list.split(',').flatMap((item) => item.trim() || []));
+
+/** Decodes a base64 setting with `parseDer`, and reports `message` if that throws. */
+function createDerSchema<Value>(message: string, parseDer: (der: Buffer) => Value) {
+  return z.string().transform((base64, context) => {
+    try {
+      return parseDer(Buffer.from(base64, 'base64'));
+    } catch {
+      context.addIssue(message);
+      return z.NEVER;
+    }
+  });
+}
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be a SHA-256 fingerprint such as AB:CD:…');
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -23,6 +41,29 @@ const settingsSchema = z.object({
   MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   MODEL_NAME: z.string().optional(),
   MODERATOR_EMAILS: commaListSchema.prefault(''),
+  /** Defaults to the host name of PUBLIC_URL. */
+  PASSKEY_RP_ID: z.hostname('must be a host name').optional(),
+  /** Defaults to the origin of PUBLIC_URL. The iOS and Android origins are always added. */
+  PASSKEY_ORIGINS: commaListSchema.pipe(z.array(z.url('must be an origin'))).optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 upper-case letters or digits')
+    .optional(),
+  IOS_BUNDLE_ID: z.string().default('app.aydede'),
+  ANDROID_PACKAGE: z.string().default('app.aydede'),
+  ANDROID_CERT_FINGERPRINTS: commaListSchema.pipe(z.array(fingerprintSchema)).prefault(''),
+  /** Enables App Store purchases. */
+  APP_STORE_ROOT_CERT: createDerSchema(
+    'must be a DER certificate in base64',
+    (der) => new X509Certificate(der),
+  ).optional(),
+  APP_STORE_ENVIRONMENTS: commaListSchema
+    .pipe(z.array(z.enum(['Production', 'Sandbox'])))
+    .prefault('Production'),
+  /** Enables Google Play purchases. */
+  GOOGLE_PLAY_PUBLIC_KEY: createDerSchema('must be a DER public key in base64', (key) =>
+    createPublicKey({ key, format: 'der', type: 'spki' }),
+  ).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

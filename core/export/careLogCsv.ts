@@ -21,6 +21,9 @@ export const CARE_LOG_COLUMNS = [
   'segments',
   'id',
   'babyId',
+  'birthDate',
+  'sex',
+  'timeZone',
 ] as const;
 export type CareLogColumn = (typeof CARE_LOG_COLUMNS)[number];
 
@@ -44,13 +47,16 @@ export function unescapeCsvCell(text: string): string {
   return text.replace(ESCAPED_FORMULA_START_PATTERN, '$1');
 }
 
-type CsvBaby = Pick<Baby, 'name' | 'timeZone'>;
+type CsvBaby = Pick<Baby, 'name' | 'birthDate' | 'sex' | 'timeZone'>;
 
 function toCells(baby: CsvBaby, event: CareEvent): string[] {
   const startMs = Date.parse(event.startAt);
   const values: Partial<Record<CareLogColumn, string | number | null>> = {
     ...event,
     baby: baby.name,
+    birthDate: baby.birthDate,
+    sex: baby.sex,
+    timeZone: baby.timeZone,
     date: getLocalDate(startMs, baby.timeZone),
     time: getLocalTime(startMs, baby.timeZone),
     durationMinutes: event.endAt && Math.round((Date.parse(event.endAt) - startMs) / MINUTE_MS),

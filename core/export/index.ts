@@ -1,2 +1,3 @@
 export * from './careLogCsv';
+export * from './files';
 export * from './jsonFormat';

@@ -1,5 +1,5 @@
 import type { Language } from '@aydede/core/text';
-import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, timestamptz } from '../database/columns';
 
 export const users = pgTable('users', {
@@ -11,6 +11,8 @@ export const users = pgTable('users', {
   timeZone: text().notNull(),
   trialEndsAt: timestamptz(),
   premiumEndsAt: timestamptz(),
+  /** The only identifier that an app store receives; it binds a purchase to this account. */
+  storeAccountId: uuid().notNull().defaultRandom().unique('users_store_account_id_unique'),
   storageUsedBytes: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: timestamptz().notNull(),
 });

@@ -1,0 +1,10 @@
+export { SOLIDS_START_MONTHS } from './ageRules';
+export { formatAllergens, type Allergen } from './allergens';
+export { assessFoods, assessRecipe, type Assessment } from './assess';
+export * from './checkFood';
+export { getFood, GUIDE_FOODS } from './foods';
+export * from './guide';
+export { findFoodsInText } from './parseDish';
+export { createFoodProfile, type FoodProfile, type FoodRecords } from './profile';
+export { getRecipe, getRecipeMinAgeMonths, listRecipeAllergens, RECIPES } from './recipeBook';
+export * from './types';

@@ -6,6 +6,7 @@ import { createDatabaseIfMissing, getDevDatabaseUrl } from './server/database';
 import { startDevServer } from './server/devServer';
 
 const appPort = process.env.APP_PORT ?? '8081';
+const appUrl = `http://localhost:${appPort}`;
 const databaseUrl = getDevDatabaseUrl();
 
 function exitWithMessage(message: string): never {
@@ -18,7 +19,7 @@ await createDatabaseIfMissing(databaseUrl).catch((error: NodeJS.ErrnoException) 
     `Cannot use PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL.`,
   ),
 );
-const { app, context } = await startDevServer(databaseUrl).catch((error: Error) =>
+const { app, context } = await startDevServer(databaseUrl, appUrl).catch((error: Error) =>
   exitWithMessage(error.message),
 );
 await seedDemoFamily(context);
@@ -46,7 +47,7 @@ const lanAddress = Object.values(networkInterfaces())
 console.log(`
   Aydede is running. The first load bundles the app, which takes about a minute.
 
-  Browser      http://localhost:${appPort}  (a private window is a second phone)
+  Browser      ${appUrl}  (a private window is a second phone)
   Phone        open exp://${lanAddress ?? 'localhost'}:${appPort} in Expo Go, on the same network
   API          ${context.settings.PUBLIC_URL}
   Test logins  ${DEMO_LOGINS.owner.email} (parent, moderator), ${DEMO_LOGINS.carer.email} (co-carer)

@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { getServices } from '@/platform/services';
 import { createAuthenticatedClient, createPublicClient } from './api/httpClient';
 import { RealtimeClient } from './api/realtimeClient';
-import { TokenManager } from './api/tokenManager';
+import { TokenManager, type SessionCallbacks } from './api/tokenManager';
 import { loadCachedBabies } from './babies/babyCache';
 import { openLocalStore, type LocalStore } from './database/localStore';
 import { invalidateRecordQueries } from './queryClient';
@@ -19,11 +19,6 @@ export interface Account extends LocalStore {
 
 export interface OpenAccount extends Account {
   close(): Promise<void>;
-}
-
-interface SessionCallbacks {
-  onRenewed(session: Session): Promise<void>;
-  onRefused(): void;
 }
 
 /** Each account has its own file, so another user on this phone neither sees nor sends its data. */

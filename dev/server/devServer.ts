@@ -13,7 +13,7 @@ const consoleMailSender: MailSender = {
   sendMessage: async ({ to, subject }) => console.log(`\n  Mail to ${to}: ${subject}\n`),
 };
 
-export async function startDevServer(databaseUrl: string) {
+export async function startDevServer(databaseUrl: string, appUrl: string) {
   const port = process.env.PORT ?? '3000';
   const settings = parseSettings({
     SECRET_KEY: DEV_SECRET_KEY,
@@ -22,6 +22,7 @@ export async function startDevServer(databaseUrl: string) {
     MAIL_FROM: 'aydede@example.com',
     PHOTO_DIR: fileURLToPath(new URL('../../.data/photos', import.meta.url)),
     MODERATOR_EMAILS: DEMO_LOGINS.owner.email,
+    PASSKEY_ORIGINS: appUrl,
     LOG_LEVEL: 'warn',
     ...process.env,
     DATABASE_URL: databaseUrl,

@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@aydede/core/time';
 import { and, eq, gt, or } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { nanoid } from 'nanoid';
+import { isDeletedAccountToken } from '../account/deletedAccountTokens';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { getUser } from '../users/queries';
@@ -68,7 +69,12 @@ export async function refreshSession(
       ),
     )
     .returning({ userId: sessions.userId, sessionId: sessions.id });
-  if (!identity) throw new HttpError(401, 'unauthorized', 'refreshToken is unknown or expired');
+  if (!identity) {
+    const isAccountDeleted = await isDeletedAccountToken(context.db, tokenHash);
+    throw new HttpError(401, 'unauthorized', 'refreshToken is unknown or expired', {
+      isAccountDeleted,
+    });
+  }
   return issueTokens(context, identity, nextToken);
 }
 

@@ -1,16 +1,19 @@
 import type { Session } from '@aydede/core/auth';
 import type { AxiosInstance } from 'axios';
 import { jwtDecode } from 'jwt-decode';
-import { getErrorCode } from './errors';
+import { getErrorReply } from './errors';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
-interface TokenManagerOptions {
-  publicClient: AxiosInstance;
-  getServerNowMs(): number;
+export interface SessionCallbacks {
   onRenewed(session: Session): Promise<void>;
   /** Called only when the server refuses the refresh token, never after a network error. */
-  onRefused(): void;
+  onRefused(reason: 'expired' | 'deleted'): void;
+}
+
+interface TokenManagerOptions extends SessionCallbacks {
+  publicClient: AxiosInstance;
+  getServerNowMs(): number;
 }
 
 export class TokenManager {
@@ -46,7 +49,10 @@ export class TokenManager {
       this.session = data;
       return data.token;
     } catch (error) {
-      if (getErrorCode(error) === 'unauthorized') this.options.onRefused();
+      const reply = getErrorReply(error);
+      if (reply?.code === 'unauthorized') {
+        this.options.onRefused(reply.isAccountDeleted ? 'deleted' : 'expired');
+      }
       throw error;
     }
   }

@@ -17,7 +17,7 @@ function persistSession(session: Session): Promise<void> {
 async function activateSession(session: Session, isRestored: boolean): Promise<void> {
   const account = await openAccount(session, {
     onRenewed: persistSession,
-    onRefused: () => void endSession('expired'),
+    onRefused: endSession,
   });
   const cachedUser = isRestored
     ? await account.documents.getDocument<User>(ACCOUNT_SCOPE, USER_KEY)

@@ -19,3 +19,9 @@ export function getActivePlan(
   if (premiumEndsAt && Date.parse(premiumEndsAt) > nowMs) return 'premium';
   return trialEndsAt && Date.parse(trialEndsAt) > nowMs ? 'trial' : 'free';
 }
+
+/** Returns the plan of a cached `state` at `nowMs`. A slow clock never revives an ended plan. */
+export function getCurrentPlan(state: PlanState, nowMs: number): Plan {
+  const endsAt = { free: null, trial: state.trialEndsAt, premium: state.premiumEndsAt }[state.plan];
+  return endsAt && Date.parse(endsAt) <= nowMs ? getActivePlan(state, nowMs) : state.plan;
+}

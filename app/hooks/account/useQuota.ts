@@ -1,22 +1,19 @@
-import { getQuotaLimit, getQuotaStatus, type QuotaName, type Usage } from '@aydede/core/plans';
+import { getQuotaLimit, getQuotaStatus, type QuotaName } from '@aydede/core/plans';
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { ACCOUNT_QUERY_KEY, USAGE_QUERY_KEY } from '@/data/account/queryKeys';
+import { USAGE_QUERY_KEY } from '@/data/account/queries';
 import { getErrorCode } from '@/data/api/errors';
 import { queryClient } from '@/data/queryClient';
 import { useClock } from '@/hooks/useClock';
 import { useAccount } from '@/stores/session';
 import { usePlan } from './usePlan';
+import { useUsage } from './useUsage';
 
 /** `limit` is null if unlimited; `remaining` is also null until the usage has loaded. */
 export function useQuota(quotaName: QuotaName) {
   const navigation = useNavigation();
-  const { api, clock } = useAccount();
+  const { clock } = useAccount();
   const limit = getQuotaLimit(quotaName, usePlan());
-  const { data: usage } = useQuery({
-    queryKey: USAGE_QUERY_KEY,
-    queryFn: async () => (await api.get<Usage>('/me/usage')).data,
-  });
+  const { data: usage } = useUsage();
   const getStatus = () => usage && getQuotaStatus(limit, usage[quotaName], clock.getNowMs());
   const remaining = useClock(() => getStatus()?.remaining ?? null);
   const resetsAt = useClock(() => getStatus()?.resetsAt ?? null);
@@ -34,7 +31,8 @@ export function useQuota(quotaName: QuotaName) {
     /** Opens the paywall and returns true if `error` is the server's `quota_exceeded` reply. */
     handleQuotaError(error: unknown): boolean {
       if (getErrorCode(error) !== 'quota_exceeded') return false;
-      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      // The cached usage was wrong, so the paywall must not show it while it reloads.
+      void queryClient.resetQueries({ queryKey: USAGE_QUERY_KEY });
       openPaywall();
       return true;
     },

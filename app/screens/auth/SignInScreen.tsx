@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PasskeySignInButton } from '@/components/account/PasskeySignInButton';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { EmailForm } from '@/components/auth/EmailForm';
 import { LanguageChips } from '@/components/auth/LanguageChips';
@@ -31,6 +32,7 @@ export function SignInScreen() {
               onCodeSent={(sentTo) => setStep({ email: sentTo, isCodeSent: true })}
             />
           )}
+          {!isCodeSent && <PasskeySignInButton />}
         </Card>
         <View className="items-center">
           <LanguageChips />

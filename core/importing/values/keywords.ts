@@ -1,0 +1,20 @@
+import { normalizeForSearch } from '../../text';
+
+/** Folds letter case, diacritics, full-width forms and the no-break spaces U+00A0 and U+202F. */
+export function foldText(text: string): string {
+  return normalizeForSearch(text.normalize('NFKC')).trim();
+}
+
+/** Reduces a column name or an enumerated value to lowercase letters and digits. */
+export function toKeyword(text: string): string {
+  return foldText(text).replace(/[^a-z0-9]/g, '');
+}
+
+/** Looks `text` up in `valuesByKeyword`, ignoring inherited keys such as `constructor`. */
+export function findByKeyword<Value>(
+  valuesByKeyword: Readonly<Record<string, Value>>,
+  text: string,
+): Value | undefined {
+  const keyword = toKeyword(text);
+  return Object.hasOwn(valuesByKeyword, keyword) ? valuesByKeyword[keyword] : undefined;
+}

@@ -10,3 +10,4 @@ export * from './plan';
 export { QUESTION_OPTIONS, type AskQuestion, type ChoiceTopic, type Question } from './questions';
 export * from './readFiles';
 export * from './types';
+export { readDateInOrder } from './values/dates';

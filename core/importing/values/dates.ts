@@ -96,3 +96,10 @@ export function detectDateOrder(texts: readonly string[]): DateOrder | null {
   const [order = null] = orders;
   return orders.size === 1 ? order : null;
 }
+
+/** Returns the date that the example of a `dateOrder` question has in `order`. */
+export function readDateInOrder(example: string, order: DateOrder): string {
+  const dateTime = parseDateTime(example, () => order);
+  if (!dateTime) throw new Error(`example "${example}" is not a date`);
+  return dateTime.date;
+}

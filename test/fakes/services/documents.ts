@@ -1,3 +1,3 @@
 export function createFakeDocumentsServices() {
-  return {};
+  return { pickFiles: jest.fn(async () => []), sharePdf: jest.fn(async () => {}) };
 }

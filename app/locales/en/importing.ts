@@ -10,7 +10,11 @@ export const importing = {
     message:
       'Export your records from your old app, then choose the files here. You see what will be added before anything is saved.',
     chooseFiles: 'Choose files',
-    layouts: { oneFile: 'One CSV file', filePerKind: 'All its CSV files', jsonOrCsv: 'JSON or CSV' },
+    layouts: {
+      oneFile: 'One CSV file',
+      filePerKind: 'All its CSV files',
+      jsonOrCsv: 'JSON or CSV',
+    },
   },
   progress: {
     reading: 'Reading your files',

@@ -150,7 +150,8 @@ export const importing: typeof english = {
   },
   refusals: {
     tooLarge: 'Bu dosya {{limit}} MB’tan büyük. Daha kısa bir dönem seçin ya da dosyayı bölün.',
-    notText: 'Bu bir UTF-8 metin dosyası değil. Önce arşivi açın ya da “CSV UTF-8” olarak kaydedin.',
+    notText:
+      'Bu bir UTF-8 metin dosyası değil. Önce arşivi açın ya da “CSV UTF-8” olarak kaydedin.',
     empty: 'Bu dosyada kayıt yok. Lütfen yeniden dışa aktarın.',
     notAnExport: 'Bu dosya, Aydede’nin tanıdığı uygulamalardan gelmişe benzemiyor.',
     missingColumn: 'Bir sütun eksik ({{detail}}). Lütfen dosyanın değiştirilmemiş hâlini seçin.',

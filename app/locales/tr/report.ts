@@ -1,3 +1,76 @@
 import type { report as english } from '../en/report';
 
-export const report: typeof english = {};
+export const report: typeof english = {
+  title: 'Doktor için rapor',
+  subtitle: 'Yazdırmak ya da göndermek için iki sayfalık PDF',
+  form: {
+    contents:
+      'Büyüme, uyku, beslenme, ateş, aşılar, ilaçlar, alerjiler ve gelişim adımları iki A4 sayfasında.',
+    period: 'Dönem',
+    firstDate: 'Başlangıç',
+    lastDate: 'Bitiş',
+    questions: 'Doktora sorularınız',
+    questionsPlaceholder: 'Her satıra bir soru',
+    questionsHint: 'Siz yazdıkça bu telefona kaydedilir.',
+    submit: 'PDF oluştur',
+  },
+  header: { born: 'Doğum: {{date}}', dueDate: 'Beklenen doğum: {{date}}' },
+  footer:
+    'Ailenin kendi kayıtlarından {{date}} tarihinde Aydede ile hazırlandı. Tıbbi belge değildir.',
+  none: 'Kayıt yok.',
+  omitted: '{{count}} kayıt daha var; uygulamada görülebilir.',
+  questions: 'Ailenin soruları',
+  growth: {
+    title: 'Doğumdan bugüne büyüme, DSÖ (WHO) persentilleriyle',
+    weight: 'Kilo',
+    length: 'Boy',
+    head: 'Baş çevresi',
+    ageTicks: { weeks: '{{value}} hf', months: '{{value}} ay', years: '{{value}} yaş' },
+    standard: {
+      f: 'DSÖ Çocuk Büyüme Standartları, kız: P3, P15, P50, P85, P97.',
+      m: 'DSÖ Çocuk Büyüme Standartları, erkek: P3, P15, P50, P85, P97.',
+    },
+    corrected: '2 yaşa kadar düzeltilmiş yaş kullanılır.',
+    latestListed: 'Son {{count}} ölçüm listelenmiştir.',
+  },
+  sleep: {
+    title: 'Uyku ve beslenme',
+    total: 'Uyku',
+    feeds: 'Öğün',
+    legend: 'Renk koyulaştıkça o saatteki uyku artar. Noktalar öğünlerdir. Çizgi: kayıt yok.',
+    truncated: 'Grafikte {{total}} günün son {{shown}} günü var.',
+  },
+  averages: {
+    title: 'Tüm dönemin günlük ortalamaları',
+    labels: {
+      sleep: 'Uyku',
+      naps: 'Gündüz uykusu sayısı',
+      nightWakings: 'Gece uyanması',
+      bedtime: 'Yatış saati',
+      feeds: 'Öğün',
+      nursing: 'Emzirme',
+      bottle: 'Biberon',
+      diapers: 'Bez',
+      wet: 'Çişli',
+      dirty: 'Kakalı',
+    },
+    dayCount_one: 'Kayıt tutulan {{count}} güne göre',
+    dayCount_other: 'Kayıt tutulan {{count}} güne göre',
+    noDays: 'Kaydı tamamlanmış gün yok',
+  },
+  allergies: { title: 'Alerjiler', mild: 'hafif', moderate: 'orta', severe: 'ŞİDDETLİ' },
+  medicines: {
+    title: 'Bu dönemdeki ilaçlar',
+    since: 'başlangıç {{date}}',
+    last: 'son doz {{time}}',
+    given_one: '{{count}} doz',
+    given_other: '{{count}} doz',
+  },
+  temperatures: { title: 'Bu dönemdeki ateş ölçümleri', highest: 'en yüksek' },
+  vaccines: {
+    given: 'Yapılan aşılar',
+    unrecorded: 'Zamanı gelmiş, işaretlenmemiş aşılar',
+    noDate: 'tarih bilinmiyor',
+  },
+  milestones: { title: 'Gelişim adımları ve işaretlenme tarihleri' },
+};

@@ -1,5 +1,8 @@
+import { ReportScreen } from '@/screens/report/ReportScreen';
 import type { RouteTable } from '../routeTypes';
 
-export type ReportParamList = Record<never, never>;
+export type ReportParamList = { Report: undefined };
 
-export const reportRoutes: RouteTable<ReportParamList> = {};
+export const reportRoutes: RouteTable<ReportParamList> = {
+  Report: { scope: 'baby', getComponent: () => ReportScreen },
+};

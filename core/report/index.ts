@@ -1,0 +1,5 @@
+export * from './fitSections';
+export * from './html';
+export * from './medicineUses';
+export * from './report';
+export * from './reportForm';

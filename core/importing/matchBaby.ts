@@ -1,6 +1,6 @@
 import type { Baby } from '../babies';
 import type { ChildIdentity } from './types';
-import { foldText } from './values/keywords';
+import { toNameKey } from './values/keywords';
 
 /**
  * Returns the baby that `child` certainly is, or undefined if the user has to choose. `childCount`
@@ -17,7 +17,7 @@ export function findMatchingBaby(
   if (!name && childCount > 1) return undefined;
   const candidates = babies.filter(
     (baby) =>
-      (!name || foldText(name) === foldText(baby.name)) &&
+      (!name || toNameKey(name) === toNameKey(baby.name)) &&
       (!birthDate || birthDate === baby.birthDate),
   );
   return candidates.length === 1 ? candidates[0] : undefined;

@@ -1,13 +1,13 @@
 import { getRecordKey, MAX_NOTE_LENGTH, type DraftChange } from '../records';
 import type { FileContents, ImportChild, ImportEntry, SkippedRow } from './types';
-import { foldText } from './values/keywords';
+import { toNameKey } from './values/keywords';
 
 const isIdentified = ({ sourceId, profile }: ImportChild) => Boolean(sourceId || profile.name);
 
 function isSameChild(first: ImportChild, second: ImportChild): boolean {
   if (first.sourceId && second.sourceId) return first.sourceId === second.sourceId;
-  const firstName = foldText(first.profile.name ?? '');
-  return firstName !== '' && firstName === foldText(second.profile.name ?? '');
+  const firstName = toNameKey(first.profile.name);
+  return firstName !== '' && firstName === toNameKey(second.profile.name);
 }
 
 function mergeChild(target: ImportChild, source: ImportChild): void {

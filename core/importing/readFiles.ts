@@ -42,6 +42,7 @@ export async function readFiles(
       reportProgress((index + fraction) / files.length);
     try {
       const text = await readText(file);
+      if (!/\S/.test(text)) throw new FileError('empty');
       fileContents.push(
         /^\s*\{/.test(text)
           ? await readAydedeJson(file.name, text, reportFileProgress)

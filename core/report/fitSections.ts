@@ -42,9 +42,11 @@ export function fitSections(
   sections: readonly Section[],
   column: { lineCount: number; widthEm: number },
 ): FittedSection[] {
-  const fittedSections = sections.map(
-    ({ title, rows }): FittedSection => ({ title, rows: [], omittedCount: rows.length }),
-  );
+  const fittedSections = sections.map(({ title, rows }): FittedSection => ({
+    title,
+    rows: [],
+    omittedCount: rows.length,
+  }));
   let freeLineCount = column.lineCount - sections.length * SECTION_OVERHEAD_LINE_COUNT;
   for (let rowIndex = 0; rowIndex < column.lineCount; rowIndex++) {
     for (const [sectionIndex, fitted] of fittedSections.entries()) {

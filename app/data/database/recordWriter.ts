@@ -8,6 +8,8 @@ import {
 import { getNextUpdatedAt, parseChange, type UncheckedChange } from '@aydede/core/sync';
 import type { RecordTable } from './recordTable';
 
+const IMPORT_UPDATED_AT_MS = Date.UTC(2000, 0);
+
 /** Validates, stamps and stores the user's edits as pending changes. */
 export class RecordWriter {
   constructor(
@@ -27,6 +29,14 @@ export class RecordWriter {
   /** Saves all of `changes` or none. Pass at most about 500 per call to keep the UI responsive. */
   saveChanges(babyId: string, changes: readonly DraftChange[]): Promise<void> {
     return this.writeChanges(babyId, changes);
+  }
+
+  /**
+   * Like `saveChanges`, but never replaces a live record. The changes are stamped older than any
+   * edit, so importing a file offline cannot overwrite what the co-carer did to the same records.
+   */
+  saveImportedChanges(babyId: string, changes: readonly DraftChange[]): Promise<void> {
+    return this.writeChanges(babyId, changes, { isImport: true });
   }
 
   deleteRecords(babyId: string, keys: readonly { kind: RecordKind; id: string }[]): Promise<void> {
@@ -49,15 +59,22 @@ export class RecordWriter {
     ]);
   }
 
-  private writeChanges(babyId: string, drafts: readonly UncheckedChange[]): Promise<void> {
+  private writeChanges(
+    babyId: string,
+    drafts: readonly UncheckedChange[],
+    { isImport = false } = {},
+  ): Promise<void> {
     return this.table.enqueueWrite(async () => {
       const rowStates = await this.table.getRowStates(
         babyId,
         drafts.map(({ record }) => record.id),
       );
-      const changes = drafts.map(({ kind, record }): Change => {
+      const changes = drafts.flatMap(({ kind, record }): Change | [] => {
         const stored = rowStates.get(getRecordKey(kind, record.id));
-        const updatedAt = getNextUpdatedAt(this.getServerNowMs(), stored?.updatedAt);
+        // A tombstone's row state has no `authorId`.
+        if (isImport && stored?.authorId) return [];
+        const stampMs = isImport ? IMPORT_UPDATED_AT_MS : this.getServerNowMs();
+        const updatedAt = getNextUpdatedAt(stampMs, stored?.updatedAt);
         const result = parseChange(
           { kind, record: { ...record, updatedAt } },
           babyId,

@@ -3,8 +3,10 @@ import { formatNumber } from '@/locales/format';
 import { getDeviceTimeZone } from '@/platform/deviceTimeZone';
 import { useSchemaForm } from '../useSchemaForm';
 
-export function useBabyForm(baby?: Baby) {
-  return useSchemaForm(() => createBabyFormSchema(Date.now(), baby?.birthDate), {
+/** `baby` is the stored baby to edit or, without an `id`, the initial values of a new one. */
+export function useBabyForm(baby?: Partial<Baby>) {
+  const storedBirthDate = baby?.id ? baby.birthDate : undefined;
+  return useSchemaForm(() => createBabyFormSchema(Date.now(), storedBirthDate), {
     name: baby?.name ?? '',
     birthDate: baby?.birthDate ?? null,
     sex: baby?.sex ?? null,

@@ -4,8 +4,7 @@ import type { ReportProgress } from '../types';
 import { Header } from './header';
 import type { TableFormat } from './tableFormat';
 
-/** A delimiter followed by a space is its own candidate, so that quotes after it are recognized. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 16 * 1024;
 const CHUNK_LENGTH = 256 * 1024;
@@ -25,9 +24,17 @@ export interface Table extends Pick<HeaderMatch, 'format' | 'header' | 'delimite
   firstRowNumber: number;
 }
 
+/** Removes spaces before a quoted cell, which Papa Parse would otherwise read as unquoted. */
+function trimBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  const quotedCellPattern = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)`, 'gm');
+  return text.replace(quotedCellPattern, '$1$2');
+}
+
 function listHeaderMatches(text: string, delimiter: string, formats: readonly TableFormat[]) {
   const options = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT } as const;
-  return Papa.parse<string[]>(text, options).data.flatMap((cells, headerIndex) => {
+  const { data: rows } = Papa.parse<string[]>(trimBeforeQuotes(text, delimiter), options);
+  return rows.flatMap((cells, headerIndex) => {
     const header = new Header(cells);
     return formats.map((format): HeaderMatch => {
       const missingColumns = format.requiredColumns
@@ -62,7 +69,7 @@ function findHeader(text: string, formats: readonly TableFormat[]): HeaderMatch 
 function parseRows(text: string, delimiter: string, reportProgress: ReportProgress) {
   const rows: string[][] = [];
   return new Promise<string[][]>((resolve, reject) => {
-    Papa.parse<string[]>(text, {
+    Papa.parse<string[]>(trimBeforeQuotes(text, delimiter), {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,

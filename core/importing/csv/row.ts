@@ -108,6 +108,10 @@ export class Row {
     return this.requireDateTime(name).date;
   }
 
+  getDate(name: string): string | undefined {
+    return this.getText(name) ? this.requireDate(name) : undefined;
+  }
+
   requireEpochMs(name: string): number {
     const { date, time, offset } = this.requireDateTime(name);
     if (!time) throw this.createValueError(name, 'invalidDate');

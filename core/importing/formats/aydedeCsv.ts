@@ -4,6 +4,7 @@ import { toInstant } from '../../time';
 import type { Row } from '../csv/row';
 import type { TableFormat } from '../csv/tableFormat';
 import { RowError } from '../errors';
+import type { ChildIdentity } from '../types';
 import { toKeyword } from '../values/keywords';
 
 function indexByKeyword<const Value extends string>(values: readonly Value[]) {
@@ -13,6 +14,7 @@ function indexByKeyword<const Value extends string>(values: readonly Value[]) {
 const TYPES = indexByKeyword(CARE_EVENT_TYPES);
 const SIDES = indexByKeyword(['L', 'R', 'both']);
 const MILKS = indexByKeyword(['formula', 'breast']);
+const SEXES = indexByKeyword(['f', 'm']);
 const DIAPERS = indexByKeyword(DIAPER_TYPES);
 
 function readText(row: Row, column: CareLogColumn): string | undefined {
@@ -51,6 +53,17 @@ function readEvent(row: Row) {
   return { kind: 'careEvent', record } as const;
 }
 
+function readChild(row: Row): ChildIdentity {
+  const timeZone = readText(row, 'timeZone');
+  const profile = {
+    name: readText(row, 'baby'),
+    birthDate: row.getDate('birthDate'),
+    sex: row.getChoice('sex', SEXES),
+    timeZone: timeZone && row.file.isValidTimeZone(timeZone) ? timeZone : undefined,
+  };
+  return { sourceId: readText(row, 'babyId'), profile };
+}
+
 const REQUIRED_COLUMNS: CareLogColumn[] = [
   'baby',
   'type',
@@ -70,9 +83,6 @@ export const AYDEDE_CSV_FORMAT: TableFormat = {
   requiredColumns: REQUIRED_COLUMNS,
   dateColumns: ['startAt', 'endAt'],
   readTimeZone: () => 'UTC',
-  readChild: (row) => ({
-    sourceId: readText(row, 'babyId'),
-    profile: { name: readText(row, 'baby') },
-  }),
+  readChild,
   readRow: readEvent,
 };

@@ -39,10 +39,9 @@ const READERS_BY_TYPE: Record<string, NaraRowReader> = {
 };
 
 function readProfile(row: Row): ChildIdentity['profile'] {
-  const birthDateColumn = '[Profile] Birth Date';
   return {
     name: row.getText('Profile Name'),
-    birthDate: row.getText(birthDateColumn) ? row.requireDate(birthDateColumn) : undefined,
+    birthDate: row.getDate('[Profile] Birth Date'),
     sex: findByKeyword({ female: 'f', male: 'm' } as const, row.getText('[Profile] Sex')),
   };
 }

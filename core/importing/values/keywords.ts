@@ -18,3 +18,8 @@ export function findByKeyword<Value>(
   const keyword = toKeyword(text);
   return Object.hasOwn(valuesByKeyword, keyword) ? valuesByKeyword[keyword] : undefined;
 }
+
+/** Makes spellings of a child's name equal. Unlike a keyword, a name can be in any script. */
+export function toNameKey(name = ''): string {
+  return foldText(name).replace(/[\s.,'-]/g, '');
+}

@@ -4,7 +4,10 @@ import { i18n } from '@/locales/i18n';
 export const t = i18n.getFixedT(null, 'report');
 
 export function renderSection(title: string, content: Html | Html[]): Html {
-  return html`<section><h2>${title}</h2>${content}</section>`;
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
 }
 
 /** The text is clamped to `lineCount` lines, which bounds the height of the page. */

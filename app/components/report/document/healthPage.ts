@@ -31,7 +31,14 @@ function renderFittedSection({ title, rows, omittedCount }: FittedSection): Html
 function renderQuestions(questions: string[]): Html[] {
   if (questions.length === 0) return [];
   const items = questions.map((question) => html`<li>${question}</li>`);
-  return [renderSection(t('questions'), html`<ul>${items}</ul>`)];
+  return [
+    renderSection(
+      t('questions'),
+      html`<ul>
+        ${items}
+      </ul>`,
+    ),
+  ];
 }
 
 /** The questions print in full, and the lists share the lines that remain. */

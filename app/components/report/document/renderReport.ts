@@ -18,7 +18,10 @@ function renderHeader({ baby, today, period }: Report): Html {
   ];
   const dates = [period.firstDate, period.lastDate].map((date) => formatDate(date, 'medium'));
   return html`<header>
-    <div class="row"><h1>${baby.name}</h1><b class="value">${t('title')}</b></div>
+    <div class="row">
+      <h1>${baby.name}</h1>
+      <b class="value">${t('title')}</b>
+    </div>
     <div class="row">
       <span>${facts.filter(Boolean).join(' · ')}</span>
       <span class="value">${dates.join(' – ')}</span>
@@ -33,14 +36,15 @@ export function renderReport(report: Report): string {
     renderHealthPage(report),
   ];
   const pages = pageContents.map(
-    (content, index) => html`<article class="page">
-      ${renderHeader(report)}
-      <main>${content}</main>
-      <footer class="row">
-        <span>${t('footer', { date: formatDate(report.today) })}</span>
-        <span class="value">${index + 1} / ${pageContents.length}</span>
-      </footer>
-    </article>`,
+    (content, index) =>
+      html`<article class="page">
+        ${renderHeader(report)}
+        <main>${content}</main>
+        <footer class="row">
+          <span>${t('footer', { date: formatDate(report.today) })}</span>
+          <span class="value">${index + 1} / ${pageContents.length}</span>
+        </footer>
+      </article>`,
   );
   return html`<!doctype html>
     <html lang="${getLanguage()}">
@@ -49,7 +53,9 @@ export function renderReport(report: Report): string {
         <title>${t('title')}: ${report.baby.name}</title>
         ${STYLES}
       </head>
-      <body>${pages}</body>
+      <body>
+        ${pages}
+      </body>
     </html>`.markup;
 }
 

@@ -41,6 +41,9 @@ function renderChart({ baby, chartDays, feeds, feeding }: Report): Html {
 
 export function renderSleepSection(report: Report): Html {
   const counts = { shown: report.chartDays.length, total: report.sleep.days.length };
-  const notes = [t('sleep.legend'), counts.shown < counts.total ? t('sleep.truncated', counts) : ''];
+  const notes = [
+    t('sleep.legend'),
+    counts.shown < counts.total ? t('sleep.truncated', counts) : '',
+  ];
   return renderSection(t('sleep.title'), [renderChart(report), renderNote(notes.join(' '))]);
 }

@@ -1,7 +1,7 @@
 import { assessFoods, assessRecipe } from './assess';
 import { GUIDE_FOODS } from './foods';
 import { getReaction, type FoodProfile } from './profile';
-import { getRecipeMinAgeMonths, RECIPES } from './recipeBook';
+import { getRecipeMinAgeMonths, listRecipeFoods, RECIPES } from './recipeBook';
 import { searchFoods, searchRecipes } from './search';
 import type { Food, Recipe, Verdict } from './types';
 import type { FoodReaction } from '../records';
@@ -50,4 +50,10 @@ export function listGuideRecipes(profile: FoodProfile, query: string): GuideReci
     ? searchRecipes(query)
     : [...RECIPES].sort((a, b) => getRecipeMinAgeMonths(a) - getRecipeMinAgeMonths(b));
   return recipes.map((recipe) => ({ recipe, verdict: assessRecipe(recipe, profile).verdict }));
+}
+
+export function listRecipesWithFood(profile: FoodProfile, food: Food): GuideRecipe[] {
+  return listGuideRecipes(profile, '').filter(({ recipe }) =>
+    listRecipeFoods(recipe).includes(food),
+  );
 }

@@ -1,0 +1,3 @@
+export * from './search';
+export * from './topics';
+export { detectLanguage, isKnownWord } from './vocabulary';

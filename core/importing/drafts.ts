@@ -3,6 +3,7 @@ import type { BreastSide, CareEvent, DraftChange, FeedSegment } from '../records
 import { DAY_MS, toInstant } from '../time';
 import { RowError } from './errors';
 import { createImportId, getLocalMinute, type IdPart } from './recordIds';
+import { normalizeTerm } from './values/keywords';
 import type { DiaperContents } from './values/vocabulary';
 
 /** The fields that every timed row has. */
@@ -18,7 +19,7 @@ interface Details {
 }
 
 function createNote(note: string, details: string[] = []): string | undefined {
-  const detailText = details.filter(Boolean).join(', ').replaceAll('_', ' ').toLowerCase();
+  const detailText = details.filter(Boolean).map(normalizeTerm).join(', ');
   return [note, detailText].filter(Boolean).join('\n') || undefined;
 }
 

@@ -69,7 +69,7 @@ it.each([
 
 it.each([
   ['2,50', 'ml', '2.5 ml'],
-  ['1,000', 'IU', '1,000 IU'],
+  ['1,000', 'IU', '1,000 iu'],
   ['half', 'spoon', 'half spoon'],
 ])('spells the dose %s %s as %s', (amount, unit, expectedText) => {
   expect(formatAmount(amount, unit)).toBe(expectedText);

@@ -1,11 +1,10 @@
-import { parseDecimal } from '../../text';
 import { isTimeZone, toEpochMs } from '../../time';
 import type { RowBase } from '../drafts';
 import { RowError } from '../errors';
 import { requireAnswer, type Answers } from '../questions';
 import { detectDateOrder, parseDateTime, type DateOrder, type DateTime } from '../values/dates';
-import { findByKeyword, foldText } from '../values/keywords';
-import { parseCelsius, parseQuantity, type Dimension } from '../values/quantities';
+import { findByKeyword } from '../values/keywords';
+import { parseCelsius, parseNumber, parseQuantity, type Dimension } from '../values/quantities';
 import type { Table } from './parseTable';
 
 /** The state that all rows of one file share. */
@@ -73,7 +72,7 @@ export class Row {
   }
 
   getBoolean(name: string): boolean | undefined {
-    const value = parseDecimal(foldText(this.getText(name)));
+    const value = parseNumber(this.getText(name));
     if (value === 0 || value === 1) return value === 1;
     return this.getChoice(name, { true: true, false: false, dogru: true, yanlis: false });
   }

@@ -23,3 +23,8 @@ export function findByKeyword<Value>(
 export function toNameKey(name = ''): string {
   return foldText(name).replace(/[\s.,'-]/g, '');
 }
+
+/** Gives one readable spelling to a term that is stored as text, such as `Under_10_minutes`. */
+export function normalizeTerm(term: string): string {
+  return term.normalize('NFKC').replaceAll('_', ' ').replace(/\.$/, '').toLowerCase();
+}

@@ -1,6 +1,6 @@
 import { parseDecimal } from '../../text';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
-import { findByKeyword, foldText, toKeyword } from './keywords';
+import { findByKeyword, foldText, normalizeTerm, toKeyword } from './keywords';
 
 const FLUID_OUNCE_ML = 29.5735;
 const POUND_KG = 0.45359237;
@@ -54,6 +54,12 @@ export function parseQuantity(
   return roundValue(amount * factor, FRACTION_DIGITS[dimension]);
 }
 
+/** Parses a number without a unit; NaN for any other `text`. */
+export function parseNumber(text: string): number {
+  const { value, unit } = splitQuantity(text);
+  return unit ? NaN : value;
+}
+
 /** Converts a body temperature to Celsius; NaN if it is malformed. */
 export function parseCelsius(text: string): number {
   const { value, unit } = splitQuantity(text);
@@ -67,6 +73,7 @@ export function formatAmount(amountText: string, unitText: string): string {
   const { digits, value, unit } = splitQuantity(amountText);
   // `1,000` IU and `1,000` ml differ a thousandfold, so that spelling stays as written.
   const isVerbatim = Number.isNaN(value) || GROUPED_INTEGER_PATTERN.test(digits);
-  const parts = isVerbatim ? [amountText, unitText] : [roundValue(value, 4), unit || unitText];
+  const columnUnit = normalizeTerm(unitText);
+  const parts = isVerbatim ? [amountText, columnUnit] : [roundValue(value, 4), unit || columnUnit];
   return amountText ? parts.join(' ').trim() : '';
 }

@@ -1,0 +1,5 @@
+export * from './assistant';
+export * from './explainer';
+export * from './inquiry';
+export { toCause } from './topicAnswers';
+export { rankTopics } from './rankTopics';

@@ -12,6 +12,8 @@ export interface CareStatus {
   lastDiaper: CareEvent | null;
 }
 
+type TimerStatus = Pick<CareStatus, 'lastSleep' | 'lastBreastFeed'>;
+
 export type CareAction =
   | { type: 'startSleep' }
   | { type: 'stopSleep' }
@@ -24,11 +26,11 @@ export type CareAction =
 /** A quick-log action tapped at `atMs`; `id` becomes the id of the event that it creates. */
 export type CareCommand = CareAction & { id: string; atMs: number };
 
-export function getRunningSleep({ lastSleep }: CareStatus): CareEvent | null {
+export function getRunningSleep({ lastSleep }: TimerStatus): CareEvent | null {
   return lastSleep && !lastSleep.endAt ? lastSleep : null;
 }
 
-export function getRunningFeed({ lastBreastFeed }: CareStatus): CareEvent | null {
+export function getRunningFeed({ lastBreastFeed }: TimerStatus): CareEvent | null {
   return lastBreastFeed && !lastBreastFeed.endAt ? lastBreastFeed : null;
 }
 
@@ -44,7 +46,7 @@ export function stopTimer(event: CareEventDraft, atMs: number): CareEventDraft {
 /** Returns the event to save for `command`, or null if `status` makes it a no-op. */
 export function applyCareCommand(
   command: CareCommand,
-  status: CareStatus,
+  status: TimerStatus,
   timeZone: string,
 ): CareEventDraft | null {
   const { id, atMs } = command;

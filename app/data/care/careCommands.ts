@@ -1,5 +1,8 @@
 import type { Baby } from '@aydede/core/babies';
 import { applyCareCommand, type CareCommand, type CareEventDraft } from '@aydede/core/care';
+import { OPEN_END_MS } from '@aydede/core/records';
+import { DAY_MS } from '@aydede/core/time';
+import { applyWatchCommand, getCommandTarget, type WatchCommand } from '@aydede/core/watch';
 import type { LocalStore } from '../database/localStore';
 import { createTaskQueue } from '../taskQueue';
 
@@ -15,5 +18,26 @@ export function runCareCommand(
     const event = applyCareCommand(command, await reader.getCareStatus(baby.id), baby.timeZone);
     if (event) await writer.saveRecord(baby.id, 'careEvent', event);
     return event;
+  });
+}
+
+/** Applies a `command` from the watch or a notification, in the same queue as Home's taps. */
+export function runWatchCommand(
+  { database, reader, writer }: LocalStore,
+  { id: babyId, timeZone }: Pick<Baby, 'id' | 'timeZone'>,
+  command: WatchCommand,
+): Promise<void> {
+  const target = getCommandTarget(command);
+  const range = { startMs: target.startMs - DAY_MS, endMs: OPEN_END_MS };
+  return enqueueCommand(async () => {
+    const events = await reader.listRecords(babyId, 'careEvent', range);
+    // Unlike the reader's queries, this one includes tombstones.
+    const targetRows = await database.getAllAsync(
+      `select 1 from records where baby_id = ? and id = ? and kind = 'careEvent'`,
+      [babyId, target.id],
+    );
+    const isTargetStored = targetRows.length > 0;
+    const event = applyWatchCommand(command, { events, isTargetStored, timeZone });
+    if (event) await writer.saveRecord(babyId, 'careEvent', event);
   });
 }

@@ -2,6 +2,7 @@ import './platform/polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { listenForCompanionCommands } from './data/companion/bridge';
 import { createPhoneServices } from './platform/phoneServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -10,5 +11,6 @@ if (!apiUrl?.startsWith('https://')) {
 }
 
 const services = createPhoneServices(apiUrl.replace(/\/+$/, ''));
+listenForCompanionCommands(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,1 +1,23 @@
-export const companion = {};
+export const companion = {
+  labels: {
+    startSleep: 'Start sleep',
+    stopSleep: 'Stop sleep',
+    startFeed: 'Start feed',
+    stopFeed: 'Stop feed',
+    wetDiaper: 'Wet diaper',
+    dirtyDiaper: 'Dirty',
+    bothDiaper: 'Both',
+    agoSuffix: 'ago',
+    pendingSuffix: 'pending',
+    saveFailed: 'That tap was not saved. Please try again.',
+    openPhone: 'Open Aydede on your phone to begin.',
+  },
+  channelName: 'Running timers',
+  timerStarted: '{{title}} · since {{time}}',
+  feedPaused: 'Feed paused',
+  lastFeed: 'Last feed {{time}}',
+  lastDiaper: 'Last diaper {{time}}',
+  awakeSince: 'Awake since',
+  nextSleep: { nap: 'Next nap around', bedtime: 'Bedtime around' },
+  tapToLog: 'Tap to log a sleep, a feed or a diaper.',
+};

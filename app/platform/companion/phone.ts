@@ -1,5 +1,13 @@
+import { Platform } from 'react-native';
+import { appleWatch } from './appleWatch';
+import { homeWidget } from './homeWidget';
+import { liveActivity } from './liveActivity';
+import { createTimerNotifier } from './timerNotifier';
 import type { CompanionServices } from './types';
 
 export function createCompanionServices(): CompanionServices {
-  return {};
+  return {
+    companions:
+      Platform.OS === 'ios' ? [liveActivity, appleWatch, homeWidget] : [createTimerNotifier()],
+  };
 }

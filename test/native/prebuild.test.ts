@@ -19,6 +19,7 @@ const ENVIRONMENT = {
   APPLE_TEAM_ID: 'ABCDE12345',
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
   EXPO_OFFLINE: '1',
+  EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   CI: '1',
 };

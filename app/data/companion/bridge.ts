@@ -2,12 +2,13 @@ import { parseCommandBatch } from '@aydede/core/watch';
 import { getServices, type PlatformServices } from '@/platform/services';
 import { useBabiesStore } from '@/stores/babies';
 import { useSessionStore } from '@/stores/session';
+import type { Account } from '../account';
 import { bootstrapApp } from '../bootstrap';
 import { createTaskQueue } from '../taskQueue';
 import { storeCommands } from './commandInbox';
 import { readCompanionState, type CompanionState } from './companionState';
 
-const SYNC_TIMEOUT_MS = 4000;
+const SYNC_TIMEOUT_MS = 3000;
 
 const enqueuePublication = createTaskQueue();
 
@@ -23,15 +24,23 @@ export function publishCompanionState(): Promise<CompanionState> {
   });
 }
 
+function syncWithTimeout({ sync }: Account): Promise<unknown> {
+  const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
+  return Promise.race([sync.requestFullSync(), timeout]);
+}
+
 async function handleCommandBatch(batch: unknown): Promise<CompanionState> {
+  const commands = parseCommandBatch(batch);
   const { account } = useSessionStore.getState();
+  if (!account) return publishCompanionState();
+
+  // A suspended app has a stale log, on which a stop would overwrite a co-carer's earlier stop.
+  await syncWithTimeout(account);
   const { babies } = useBabiesStore.getState();
-  if (account && babies) {
-    await storeCommands(account, babies, parseCommandBatch(batch));
-    await publishCompanionState();
-    // The system may suspend the app once it has replied, so the sync comes before the reply.
-    const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
-    await Promise.race([account.sync.requestFullSync(), timeout]);
+  if (babies && commands.length > 0) {
+    await storeCommands(account, babies, commands);
+    // The system may suspend the app as soon as it has replied.
+    await syncWithTimeout(account);
   }
   return publishCompanionState();
 }

@@ -67,6 +67,17 @@ it('ends the timer and its notification from the background task', async () => {
   expect(getRequest()).toBeUndefined();
 });
 
+it("keeps a co-carer's earlier stop that the suspended app had not fetched", async () => {
+  const endAt = '2026-06-15T10:30:00.000Z';
+  jest.setSystemTime(Date.now() + 60_000);
+  const record = { ...NAP, endAt, updatedAt: new Date().toISOString() };
+  const changes = [{ kind: 'careEvent', record }];
+  backend.routes['POST /sync']({ babyId: 'baby-1', cursor: 0, changes });
+  jest.setSystemTime(Date.now() + 60_000);
+  await deliverToTask('stopSleep');
+  expect(backend.listRecords()).toMatchObject([{ id: 'nap', endAt }]);
+});
+
 it('logs one diaper when a tap reaches both the task and the listener', async () => {
   const request = getRequest();
   await deliverToTask('logDiaper', request);

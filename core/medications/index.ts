@@ -1,1 +1,2 @@
+export * from './doses';
 export * from './schedule';

@@ -47,7 +47,7 @@ export const medicationSchema = recordBaseSchema
   .extend({
     name: nameSchema,
     dose: createTextSchema(120),
-    times: z.array(clockTimeSchema).max(12),
+    times: z.array(clockTimeSchema).max(MAX_DOSE_TIMES),
     startDate: dateSchema,
     endDate: dateSchema.nullish(),
   })

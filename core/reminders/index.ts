@@ -1,1 +1,3 @@
+export type { ReminderSource } from './candidates';
+export * from './plan';
 export * from './reminder';

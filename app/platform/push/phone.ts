@@ -12,10 +12,10 @@ const CHANNEL_ID = 'reminders';
 const TIMER_ID_PREFIX = 'timer:';
 
 function toPermission({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  if (status === 'granted') return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

@@ -1,5 +1,6 @@
 import {
   DEFAULT_REMINDER_PREFERENCES,
+  type Reminder,
   type ReminderKind,
   type ReminderPreferences,
 } from '@aydede/core/reminders';
@@ -14,11 +15,14 @@ interface NotificationState {
   preferences: ReminderPreferences;
   /** Null until it has been read from the system. */
   permission: NotificationPermission | null;
+  /** The due reminders that the app shows itself, because permission is not granted. */
+  inAppReminders: Reminder[];
 }
 
 export const useNotificationStore = create<NotificationState>(() => ({
   preferences: DEFAULT_REMINDER_PREFERENCES,
   permission: null,
+  inAppReminders: [],
 }));
 
 export async function loadReminderPreferences(): Promise<void> {

@@ -38,7 +38,7 @@ export const medicationFormSchema = z
   .object({
     name: medicationSchema.shape.name,
     dose: medicationSchema.shape.dose,
-    times: medicationSchema.shape.times.overwrite((times) => [...new Set(times)].sort()),
+    times: medicationSchema.shape.times,
     startDate: dateSchema,
     endDate: dateSchema.nullable(),
   })

@@ -94,9 +94,9 @@ export function listCurrentDoseSlots(
     .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt));
 }
 
-/** Whether `slot` is due and not recorded, or was recorded more than once. */
-export function needsAttention(slot: DoseSlot, nowMs: number): boolean {
-  return slot.doses.length === 0
-    ? isSlotWithin(slot, getDueInterval(nowMs))
-    : slot.doses.length > 1;
+/** Whether Home shows `slot`: it is due, was recorded in the last hour, or was recorded twice. */
+export function isSlotProminent(slot: DoseSlot, nowMs: number): boolean {
+  const [firstDose, secondDose] = slot.doses;
+  if (!firstDose) return isSlotWithin(slot, getDueInterval(nowMs));
+  return secondDose !== undefined || nowMs - Date.parse(firstDose.at) < HOUR_MS;
 }

@@ -22,8 +22,6 @@ const TOOTH_TYPES: ToothType[] = [
   { name: { en: 'second molar', tr: 'ikinci süt azısı' }, upper: [25, 33], lower: [23, 31] },
 ];
 
-export const TOOTH_COUNT = QUADRANTS.length * TOOTH_TYPES.length;
-
 export interface ToothItem {
   /** The FDI code, which is also the id of the tooth's record. */
   code: string;
@@ -62,4 +60,11 @@ export function listTeeth(records: ToothRecords, language: Language): ToothItem[
 /** Whether `tooth` has not erupted and `ageMonths` is within its usual range. */
 export function isToothExpected(tooth: ToothItem, ageMonths: number): boolean {
   return !tooth.eruptedAt && ageMonths >= tooth.fromMonths && ageMonths <= tooth.toMonths;
+}
+
+/** Lists the erupted teeth in the order of their eruption. */
+export function listEruptedTeeth(teeth: readonly ToothItem[]) {
+  return teeth
+    .flatMap(({ eruptedAt, ...tooth }) => (eruptedAt ? { ...tooth, eruptedAt } : []))
+    .sort((first, second) => Date.parse(first.eruptedAt) - Date.parse(second.eruptedAt));
 }

@@ -1,18 +1,20 @@
 import type { ScheduledVaccine, VaccineStatus } from './schedule';
 
+type VisitStatus = Exclude<VaccineStatus, 'optional'>;
+
 /** A visit takes the first of these statuses that one of its vaccines has. */
-const STATUS_PRECEDENCE: VaccineStatus[] = ['overdue', 'due', 'upcoming', 'askDoctor'];
+const STATUS_PRECEDENCE: VisitStatus[] = ['overdue', 'due', 'upcoming', 'askDoctor'];
 
 /** The national doses of one age, or a single custom vaccine, whose `ageMonths` is null. */
 export interface VaccineVisit {
   key: string;
   ageMonths: number | null;
   dueDate: string;
-  status: VaccineStatus;
+  status: VisitStatus;
   vaccines: ScheduledVaccine[];
 }
 
-function getVisitStatus(vaccines: readonly ScheduledVaccine[]): VaccineStatus {
+function getVisitStatus(vaccines: readonly ScheduledVaccine[]): VisitStatus {
   const statuses = vaccines.map(({ status }) => status);
   return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'done';
 }

@@ -1,9 +1,11 @@
 import { getDayTotals } from '@aydede/core/care';
+import type { CareEvent, Dose, Temperature } from '@aydede/core/records';
 import { getDayInterval } from '@aydede/core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HealthTimelineRow } from '@/components/health/HealthTimelineRow';
 import { Card, Chip, QueryFallback, RowGroup, Text } from '@/components/ui';
 import { usePendingIds } from '@/hooks/useOutbox';
 import { useRecords } from '@/hooks/useRecords';
@@ -19,7 +21,13 @@ interface DayTimelineProps {
   maxRowCount?: number;
 }
 
-/** One day's totals and events, newest first. */
+type TimelineRecord = CareEvent | Dose | Temperature;
+
+function getStartMs(record: TimelineRecord): number {
+  return Date.parse('startAt' in record ? record.startAt : record.at);
+}
+
+/** One day's totals, and its care events, doses and temperatures, newest first. */
 export function DayTimeline({
   date,
   title,
@@ -31,9 +39,20 @@ export function DayTimeline({
   const baby = useBaby();
   const day = getDayInterval(date, baby.timeZone);
   const query = useRecords(baby.id, 'careEvent', day);
+  const doses = useRecords(baby.id, 'dose', day).data ?? [];
+  const temperatures = useRecords(baby.id, 'temperature', day).data ?? [];
   const unsentIds = usePendingIds(baby.id, useSyncStore().isOffline);
   const events = query.data;
   if (!events) return <QueryFallback query={query} />;
+  const records = [...events, ...doses, ...temperatures]
+    .sort((first, second) => getStartMs(first) - getStartMs(second))
+    .reverse();
+
+  function renderRow(record: TimelineRecord) {
+    const rowProps = { date, isUnsent: unsentIds.includes(record.id) };
+    if ('startAt' in record) return <CareEventRow key={record.id} event={record} {...rowProps} />;
+    return <HealthTimelineRow key={record.id} record={record} {...rowProps} />;
+  }
 
   return (
     <Card padding="rows">
@@ -58,22 +77,12 @@ export function DayTimeline({
             onPress={() => navigation.navigate('LogEditor', { date })}
           />
         </View>
-        {events.length === 0 && (
+        {records.length === 0 && (
           <Text tone="muted" className="py-4">
             {t('emptyDay')}
           </Text>
         )}
-        {[...events]
-          .reverse()
-          .slice(0, maxRowCount)
-          .map((event) => (
-            <CareEventRow
-              key={event.id}
-              event={event}
-              date={date}
-              isUnsent={unsentIds.includes(event.id)}
-            />
-          ))}
+        {records.slice(0, maxRowCount).map(renderRow)}
         {children}
       </RowGroup>
     </Card>

@@ -1,0 +1,3 @@
+export * from './focusPresets';
+export * from './schedule';
+export * from './schemas';

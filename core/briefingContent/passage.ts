@@ -1,0 +1,6 @@
+import type { Localized } from '../text';
+
+export interface Passage {
+  title: Localized;
+  text: Localized;
+}

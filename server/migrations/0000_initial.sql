@@ -46,6 +46,19 @@ CREATE TABLE "purchases" (
 	"signed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "briefing_retries" (
+	"baby_id" text PRIMARY KEY NOT NULL,
+	"retry_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "briefings" (
+	"baby_id" text NOT NULL,
+	"language" text NOT NULL,
+	"date" date NOT NULL,
+	"payload" "bytea" NOT NULL,
+	CONSTRAINT "briefings_baby_id_language_date_pk" PRIMARY KEY("baby_id","language","date")
+);
+--> statement-breakpoint
 CREATE TABLE "emergency_cards" (
 	"baby_id" text PRIMARY KEY NOT NULL,
 	"token_hash" text NOT NULL,
@@ -130,6 +143,8 @@ ALTER TABLE "babies" ADD CONSTRAINT "babies_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "briefing_retries" ADD CONSTRAINT "briefing_retries_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "briefings" ADD CONSTRAINT "briefings_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "emergency_cards" ADD CONSTRAINT "emergency_cards_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_requests" ADD CONSTRAINT "ai_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_requests" ADD CONSTRAINT "ai_requests_baby_id_babies_id_fk" FOREIGN KEY ("baby_id") REFERENCES "public"."babies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -6,7 +6,7 @@ import {
   toCareEvent,
   type StoredChange,
 } from '@aydede/core/sync';
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { BabyAccess } from '../babies/access';
 import { decryptRow, type RecordRow } from './recordRows';
 
@@ -32,7 +32,7 @@ function listMergeTargetIds(entries: StoredChange[]): string[] {
 
 /** Loads every stored record that merging `changes` can read or modify. */
 export async function loadRecordSet(
-  client: PoolClient,
+  client: Pool | PoolClient,
   { babyId, cipher }: BabyAccess,
   changes: Change[],
 ): Promise<RecordSet> {

@@ -1,7 +1,7 @@
 import { getRecordInterval, getRecordKey, type RecordKind } from '@aydede/core/records';
 import { isOpenSleep, toCareEvent, type StoredChange } from '@aydede/core/sync';
 import { toInstant } from '@aydede/core/time';
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { BabyAccess } from '../babies/access';
 import type { Cipher } from '../crypto/cipher';
 
@@ -16,22 +16,28 @@ export function decryptRow(cipher: Cipher, { kind, id, payload }: RecordRow): St
 }
 
 const WRITE_QUERY = `
-  with raised as (update babies set revision = $2::int + cardinality($3::text[]) where id = $1)
+  with raised as (
+    update babies set revision = revision + cardinality($3::text[])
+    where id = $1 and revision = $2 returning revision
+  )
   insert into records (baby_id, kind, id, start_at, is_open_sleep, payload, revision)
   select $1, kind, id, start_at, is_open_sleep, payload, $2 + ordinality
-  from unnest($3, $4::text[], $5::timestamptz[], $6::boolean[], $7::bytea[])
+  from raised, unnest($3, $4::text[], $5::timestamptz[], $6::boolean[], $7::bytea[])
     with ordinality as changes (kind, id, start_at, is_open_sleep, payload, ordinality)
   on conflict (baby_id, id, kind) do update set revision = excluded.revision,
     start_at = excluded.start_at, is_open_sleep = excluded.is_open_sleep, payload = excluded.payload`;
 
-/** Stores `entries` with consecutive revisions. `client` must hold the baby's row lock. */
+/**
+ * Stores `entries` with consecutive revisions, in one statement under the baby's row lock.
+ * Returns false, having written nothing, if the baby's revision is no longer `revision`.
+ */
 export async function writeRows(
-  client: PoolClient,
+  client: Pool | PoolClient,
   { babyId, revision, cipher }: BabyAccess,
   entries: StoredChange[],
-): Promise<void> {
+): Promise<boolean> {
   const changes = entries.map(({ change }) => change);
-  await client.query({
+  const { rowCount } = await client.query({
     name: 'write-records',
     text: WRITE_QUERY,
     values: [
@@ -46,4 +52,5 @@ export async function writeRows(
       ),
     ],
   });
+  return rowCount === entries.length;
 }

@@ -8,6 +8,7 @@ import {
   type SyncRequest,
 } from '@aydede/core/sync';
 import { toInstant } from '@aydede/core/time';
+import type { PoolClient } from 'pg';
 import { requireMember, type BabyAccess } from '../babies/access';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
@@ -23,29 +24,41 @@ interface PushResult {
   winners: Change[];
 }
 
+/** Without `lockingClient`, the result can have `hasConflict` set, and then nothing was written. */
+async function mergeAndWrite(
+  context: ServerContext,
+  userId: string,
+  babyId: string,
+  changes: Change[],
+  lockingClient?: PoolClient,
+): Promise<PushResult & { hasConflict: boolean }> {
+  const client = lockingClient ?? context.pool;
+  const access = await requireMember(context, userId, babyId, lockingClient);
+  const recordSet = await loadRecordSet(client, access, changes);
+  mergeChanges(recordSet, changes, context.getNowMs());
+  const modified = recordSet.listModified();
+  return {
+    access,
+    hasConflict: modified.length > 0 && !(await writeRows(client, access, modified)),
+    written: modified.map(({ change }) => change),
+    winners: changes.flatMap(
+      ({ kind, record }) => recordSet.getEntry(kind, record.id)?.change ?? [],
+    ),
+  };
+}
+
+/** Concurrent pushes for one baby are rare, so only the retry pays for a transaction. */
 async function pushChanges(
   context: ServerContext,
   userId: string,
   babyId: string,
   changes: Change[],
 ): Promise<PushResult> {
-  if (changes.length === 0) {
-    return { access: await requireMember(context, userId, babyId), written: [], winners: [] };
-  }
-  return runTransaction(context.pool, async (client) => {
-    const access = await requireMember(context, userId, babyId, client);
-    const recordSet = await loadRecordSet(client, access, changes);
-    mergeChanges(recordSet, changes, context.getNowMs());
-    const modified = recordSet.listModified();
-    if (modified.length > 0) await writeRows(client, access, modified);
-    return {
-      access,
-      written: modified.map(({ change }) => change),
-      winners: changes.flatMap(
-        ({ kind, record }) => recordSet.getEntry(kind, record.id)?.change ?? [],
-      ),
-    };
-  });
+  const result = await mergeAndWrite(context, userId, babyId, changes);
+  if (!result.hasConflict) return result;
+  return runTransaction(context.pool, (client) =>
+    mergeAndWrite(context, userId, babyId, changes, client),
+  );
 }
 
 function announceChanges({ realtime }: ServerContext, { access, written }: PushResult): void {

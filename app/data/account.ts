@@ -1,12 +1,14 @@
 import type { Session } from '@aydede/core/auth';
 import type { AxiosInstance } from 'axios';
 import { getServices } from '@/platform/services';
+import { getSelectedBaby, useBabiesStore } from '@/stores/babies';
 import { createAuthenticatedClient, createPublicClient } from './api/httpClient';
 import { RealtimeClient } from './api/realtimeClient';
 import { TokenManager, type SessionCallbacks } from './api/tokenManager';
 import { loadCachedBabies } from './babies/babyCache';
+import { createCareStatusQuery } from './care/careQueries';
 import { openLocalStore, type LocalStore } from './database/localStore';
-import { invalidateRecordQueries } from './queryClient';
+import { invalidateRecordQueries, queryClient } from './queryClient';
 import { SyncScheduler } from './sync/syncScheduler';
 
 /** Everything that belongs to the signed-in user: the local store and the connections. */
@@ -35,6 +37,9 @@ export async function openAccount(
   const store = await openLocalStore(database, session.user.id);
   await loadCachedBabies(store);
   store.recordEvents.subscribe(invalidateRecordQueries);
+  // Lets Home's first frame include the quick buttons.
+  const baby = getSelectedBaby(useBabiesStore.getState());
+  if (baby) await queryClient.prefetchQuery(createCareStatusQuery(store.reader, baby.id));
 
   const abortController = new AbortController();
   const tokens = new TokenManager(session, {

@@ -3,7 +3,7 @@ import type { Interval } from '@aydede/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { RecordReader } from '@/data/database/recordReader';
-import { RECORDS_QUERY_KEY } from '@/data/queryClient';
+import { createRecordListQuery, createRecordQuery } from '@/data/queryClient';
 import { useAccount } from '@/stores/session';
 
 /**
@@ -18,18 +18,18 @@ export function useRecordQuery<Result>(
 ) {
   const { reader } = useAccount();
   return useQuery({
-    queryKey: [RECORDS_QUERY_KEY, babyId, kind, ...queryKey],
-    queryFn: () => readResult(reader),
-    staleTime: Infinity,
+    ...createRecordQuery(babyId, kind, queryKey, () => readResult(reader)),
     subscribed: useIsFocused(),
   });
 }
 
 /** Lists live records by start. Pass `range` for kinds that grow daily, such as care events. */
 export function useRecords<Kind extends RecordKind>(babyId: string, kind: Kind, range?: Interval) {
-  return useRecordQuery(babyId, kind, ['list', range], (reader) =>
-    reader.listRecords(babyId, kind, range),
-  );
+  const { reader } = useAccount();
+  return useQuery({
+    ...createRecordListQuery(reader, babyId, kind, range),
+    subscribed: useIsFocused(),
+  });
 }
 
 /** Reads a record once, uncached, as the initial state of an editor. Null for a new record. */

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AccountEffects } from '@/components/shell/AccountEffects';
+import { Deferred } from '@/components/shell/Deferred';
 import { TRANSITION_MS } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -56,7 +57,11 @@ export function RootNavigator() {
           <Stack.Group navigationKey={babyId}>{renderRoutes('baby')}</Stack.Group>
         )}
       </Stack.Navigator>
-      {isSignedIn && <AccountEffects />}
+      {isSignedIn && (
+        <Deferred>
+          <AccountEffects />
+        </Deferred>
+      )}
     </NavigationContainer>
   );
 }

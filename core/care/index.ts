@@ -1,4 +1,5 @@
 export * from './breastFeed';
+export * from './careStatus';
 export * from './commands';
 export * from './dayTotals';
 export * from './eventForm';

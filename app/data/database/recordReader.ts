@@ -1,9 +1,6 @@
-import type { CareStatus } from '@aydede/core/care';
+import { getCareStatus, type CareStatus } from '@aydede/core/care';
 import {
   CARE_EVENT_TYPES,
-  isFeed,
-  isRunning,
-  isSleep,
   OPEN_END_MS,
   type CareEvent,
   type RecordKind,
@@ -70,15 +67,7 @@ export class RecordReader {
   }
 
   async getCareStatus(babyId: string): Promise<CareStatus> {
-    const events = await this.listLatestEvents(babyId);
-    const findLatest = (matches: (event: CareEvent) => boolean) =>
-      events.filter(matches).find(isRunning) ?? events.find(matches) ?? null;
-    return {
-      lastSleep: findLatest(isSleep),
-      lastBreastFeed: findLatest(({ type }) => type === 'breast'),
-      lastFeed: findLatest(isFeed),
-      lastDiaper: findLatest(({ type }) => type === 'diaper'),
-    };
+    return getCareStatus(await this.listLatestEvents(babyId));
   }
 
   private async queryRecords<Kind extends RecordKind>(

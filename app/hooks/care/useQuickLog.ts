@@ -2,7 +2,9 @@ import type { CareAction, CareEventDraft } from '@aydede/core/care';
 import type { CareEvent } from '@aydede/core/records';
 import { useTranslation } from 'react-i18next';
 import { runCareCommand } from '@/data/care/careCommands';
+import { applyOptimisticUpdate } from '@/data/care/careQueries';
 import { createId } from '@/data/ids';
+import { invalidateRecordKind } from '@/data/queryClient';
 import { formatEventDetail, formatEventTitle } from '@/locales/careEventText';
 import { playLogHaptic } from '@/platform/haptics';
 import { useBaby } from '@/stores/babies';
@@ -16,18 +18,15 @@ export function useQuickLog() {
 
   /** Resolves to the saved event, or to null if nothing was saved; a failure is shown as a toast. */
   async function runAction(action: CareAction): Promise<CareEventDraft | null> {
-    try {
-      const event = await runCareCommand(account, baby, {
-        ...action,
-        id: createId(),
-        atMs: Date.now(),
-      });
-      if (event) playLogHaptic();
-      return event;
-    } catch {
+    const command = { ...action, id: createId(), atMs: Date.now() };
+    applyOptimisticUpdate(account, baby, command);
+    const event = await runCareCommand(account, baby, command).catch(() => {
       showToast({ message: t('errors.localWrite'), isError: true });
       return null;
-    }
+    });
+    if (event) playLogHaptic();
+    else invalidateRecordKind(baby.id, 'careEvent');
+    return event;
   }
 
   async function stopTimer(running: CareEvent): Promise<void> {

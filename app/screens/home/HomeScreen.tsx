@@ -8,6 +8,7 @@ import { OverdueSleepNotice } from '@/components/home/OverdueSleepNotice';
 import { QuickLog } from '@/components/home/QuickLog';
 import { RejectedChanges } from '@/components/home/RejectedChanges';
 import { SiblingTimers } from '@/components/home/SiblingTimers';
+import { Deferred } from '@/components/shell/Deferred';
 import { QueryFallback, Screen, TextLink } from '@/components/ui';
 import { useCareStatus } from '@/hooks/care/useCareStatus';
 import { useToday } from '@/hooks/useClock';
@@ -15,24 +16,24 @@ import { useBaby } from '@/stores/babies';
 
 const MAX_TIMELINE_ROWS = 5;
 
-export function HomeScreen() {
+function StatusSection() {
+  const query = useCareStatus(useBaby().id);
+  if (!query.data) return <QueryFallback query={query} />;
+  return (
+    <>
+      <HeroCard status={query.data} />
+      <QuickLog status={query.data} />
+      <OverdueSleepNotice status={query.data} />
+    </>
+  );
+}
+
+function TodaySection() {
   const { t } = useTranslation(['care', 'common']);
   const navigation = useNavigation();
-  const baby = useBaby();
-  const today = useToday(baby.timeZone);
-  const statusQuery = useCareStatus(baby.id);
-  const status = statusQuery.data;
+  const today = useToday(useBaby().timeZone);
   return (
-    <Screen>
-      {status ? (
-        <>
-          <HeroCard status={status} />
-          <QuickLog status={status} />
-          <OverdueSleepNotice status={status} />
-        </>
-      ) : (
-        <QueryFallback query={statusQuery} />
-      )}
+    <>
       <SiblingTimers />
       <RejectedChanges />
       <HomeHealthNotices />
@@ -40,6 +41,17 @@ export function HomeScreen() {
         <TextLink label={t('openHistory')} onPress={() => navigation.navigate('History')} />
       </DayTimeline>
       <BriefingLink />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <StatusSection />
+      <Deferred>
+        <TodaySection />
+      </Deferred>
     </Screen>
   );
 }

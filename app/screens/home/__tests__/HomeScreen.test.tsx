@@ -6,6 +6,8 @@ import { endSession, startSession } from '@/data/auth/session';
 
 const pressTile = (name) => fireEvent.press(screen.getByTestId(`quick-${name}`));
 
+const flushPendingWork = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
 /** Moves the clock without running timers, as a suspended app experiences it. */
 const skipMinutes = (minutes) => jest.setSystemTime(Date.now() + minutes * 60_000);
 
@@ -14,6 +16,7 @@ it('logs a wet diaper with one tap and a haptic', async () => {
   impactAsync.mockClear();
   pressTile('diaper');
   await screen.findByText('Wet diaper');
+  await flushPendingWork();
   expect(backend.listRecords()).toMatchObject([{ type: 'diaper', diaper: 'wet' }]);
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
@@ -23,6 +26,7 @@ it('logs a double tap once', async () => {
   pressTile('diaper');
   pressTile('diaper');
   await screen.findByText('Wet diaper');
+  await flushPendingWork();
   expect(backend.listRecords()).toHaveLength(1);
 });
 
@@ -31,7 +35,7 @@ it('does not stop a sleep with the second tap of a double tap', async () => {
   pressTile('sleep');
   await screen.findByText('Stop nap');
   pressTile('sleep');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await flushPendingWork();
   expect(backend.listRecords().map(({ endAt }) => endAt)).toEqual([undefined]);
 });
 
@@ -106,6 +110,7 @@ it('shows a failed local write instead of the record', async () => {
   jest.spyOn(database, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
   pressTile('diaper');
   await screen.findByText(/^Not saved/);
+  await flushPendingWork();
   expect(screen.queryByText('Wet diaper')).toBeNull();
 });
 

@@ -49,6 +49,7 @@ console.log(`
 
   Browser      ${appUrl}  (a private window is a second phone)
   Phone        open exp://${lanAddress ?? 'localhost'}:${appPort} in Expo Go, on the same network
+  Watch face   ${appUrl}/watch  (in a second tab)
   API          ${context.settings.PUBLIC_URL}
   Test logins  ${DEMO_LOGINS.owner.email} (parent, moderator), ${DEMO_LOGINS.carer.email} (co-carer)
 

@@ -1,29 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import { addDaysToDate } from './calendar';
 import type { Interval } from './intervals';
 import { DAY_MS, MINUTE_MS, toInstant } from './units';
-
-const MAX_CACHED_OFFSETS = 20_000;
-const dayOffsetCache = new Map<string, number>();
-
-function getDayStartOffset(dayIndex: number, timeZone: string): number {
-  const cacheKey = `${timeZone}/${dayIndex}`;
-  let offset = dayOffsetCache.get(cacheKey);
-  if (offset === undefined) {
-    if (dayOffsetCache.size >= MAX_CACHED_OFFSETS) dayOffsetCache.clear();
-    offset = tzOffset(timeZone, new Date(dayIndex * DAY_MS));
-    dayOffsetCache.set(cacheKey, offset);
-  }
-  return offset;
-}
-
-/** `Intl` lookups are slow, so only a UTC day with a transition is queried per instant. */
-function getOffsetMs(epochMs: number, timeZone: string): number {
-  const dayIndex = Math.floor(epochMs / DAY_MS);
-  const startOffset = getDayStartOffset(dayIndex, timeZone);
-  const hasTransition = startOffset !== getDayStartOffset(dayIndex + 1, timeZone);
-  return (hasTransition ? tzOffset(timeZone, new Date(epochMs)) : startOffset) * MINUTE_MS;
-}
+import { getOffsetMs } from './utcOffset';
 
 function toWallClockMs(epochMs: number, timeZone: string): number {
   return epochMs + getOffsetMs(epochMs, timeZone);

@@ -1,5 +1,5 @@
 import type { BabyProfile } from '../babies';
-import { addMonthsToDate, countDaysBetween } from '../time';
+import { addMonthsToDate, countDaysBetween, getAge } from '../time';
 
 /** A birth more than three weeks before the due date is before 37 weeks of gestation. */
 const MAX_TERM_DAYS_EARLY = 21;
@@ -28,4 +28,9 @@ export function getCorrectedAge({ birthDate, dueDate }: BirthDates, date: string
     originDate,
     ageDays: countDaysBetween(originDate, date),
   };
+}
+
+/** Returns the completed months of `getCorrectedAge`; 0 before the due date. */
+export function getCorrectedAgeMonths(baby: BirthDates, date: string): number {
+  return getAge(getCorrectedAge(baby, date).originDate, date).months;
 }

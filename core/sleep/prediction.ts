@@ -1,7 +1,7 @@
 import { getDefaultSleepType } from '../care';
-import { getCorrectedAge, type BirthDates } from '../correctedAge';
+import { getCorrectedAgeMonths, type BirthDates } from '../correctedAge';
 import { getQuantile } from '../statistics';
-import { DAY_MS, getAge, getLocalDate, getMinuteOfDay, HOUR_MS, toInstant } from '../time';
+import { DAY_MS, getLocalDate, getMinuteOfDay, HOUR_MS, toInstant } from '../time';
 import { getMinutesAfterNoon, listBedtimeMinutes, listNights, MIN_NIGHT_COUNT } from './nights';
 import { listSleepIntervals, type SleepEntry, type SleepInterval } from './sleepLog';
 import { estimateFromAge, estimateFromHistory } from './wakeWindowEstimate';
@@ -69,10 +69,9 @@ export function predictNextSleep(input: PredictionInput): SleepPrediction | null
   if (isNightWaking(wakeMs, recentSleeps, timeZone)) return null;
 
   const sleeps = recentSleeps.filter(({ startMs }) => startMs >= wakeMs - LEARNING_PERIOD_MS);
-  const date = getLocalDate(wakeMs, timeZone);
   const estimate =
     estimateFromHistory(listWakeWindows(sleeps, timeZone), lastSleep, timeZone) ??
-    estimateFromAge(getAge(getCorrectedAge(input, date).originDate, date).months);
+    estimateFromAge(getCorrectedAgeMonths(input, getLocalDate(wakeMs, timeZone)));
   if (!estimate || nowMs > wakeMs + estimate.maxMs + STALE_AFTER_MS) return null;
 
   const startMs = wakeMs + estimate.expectedMs;

@@ -1,5 +1,14 @@
+import { MeasurementEditorScreen } from '@/screens/growth/MeasurementEditorScreen';
+import { SoundsScreen } from '@/screens/sounds/SoundsScreen';
 import type { RouteTable } from '../routeTypes';
 
-export type TrendsParamList = Record<never, never>;
+export type TrendsParamList = {
+  /** Edits `measurementId`, or adds a measurement. */
+  MeasurementEditor: { measurementId?: string };
+  Sounds: undefined;
+};
 
-export const trendsRoutes: RouteTable<TrendsParamList> = {};
+export const trendsRoutes: RouteTable<TrendsParamList> = {
+  MeasurementEditor: { scope: 'baby', getComponent: () => MeasurementEditorScreen },
+  Sounds: { scope: 'account', getComponent: () => SoundsScreen },
+};

@@ -1,8 +1,8 @@
 import type { Sex } from '../babies';
 import type { LengthPosition } from '../records';
-import headTable from './who/head.json';
-import lengthTable from './who/length.json';
-import weightTable from './who/weight.json';
+import headTable from './who/head.json' with { type: 'json' };
+import lengthTable from './who/length.json' with { type: 'json' };
+import weightTable from './who/weight.json' with { type: 'json' };
 
 // The tables are the WHO Child Growth Standards, © World Health Organization: [L, M, S] by day.
 
@@ -32,8 +32,15 @@ export interface GrowthReference {
   ageDays: number;
 }
 
+/** Interpolates a fractional age, such as a whole month, except across the length table's step. */
 function findLmsRow({ indicator, sex, ageDays }: GrowthReference): LmsRow | undefined {
-  return LMS_TABLES[indicator][sex][Math.round(ageDays)] as LmsRow | undefined;
+  const table = LMS_TABLES[indicator][sex] as LmsRow[];
+  const [lower, upper] = [table[Math.floor(ageDays)], table[Math.ceil(ageDays)]];
+  const isAtStep = indicator === 'length' && Math.ceil(ageDays) === FIRST_STANDING_DAY;
+  if (!lower || !upper || isAtStep) return table[Math.round(ageDays)];
+  const interpolateColumn = (index: 0 | 1 | 2) =>
+    lower[index] + (upper[index] - lower[index]) * (ageDays % 1);
+  return [interpolateColumn(0), interpolateColumn(1), interpolateColumn(2)];
 }
 
 function computeValue([power, median, variation]: LmsRow, z: number): number {

@@ -27,6 +27,8 @@ export interface BarChart {
   plot: Rectangle;
   /** SVG path data for each series. */
   seriesPaths: string[];
+  /** The full-height area of each column. */
+  columnAreas: Rectangle[];
   referenceBand: Rectangle | null;
   dateTicks: { date: string; x: number }[];
   valueTicks: ValueTick[];
@@ -62,6 +64,11 @@ export function getBarChart(input: BarChartInput): BarChart {
   return {
     plot,
     seriesPaths,
+    columnAreas: columns.map((_, index) => ({
+      ...plot,
+      x: plot.x + index * columnWidth,
+      width: columnWidth,
+    })),
     referenceBand: referenceRange
       ? { ...plot, ...getSpan(referenceRange.min, referenceRange.max) }
       : null,

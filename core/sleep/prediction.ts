@@ -66,12 +66,14 @@ export function predictNextSleep(input: PredictionInput): SleepPrediction | null
   const isAsleep = recentSleeps.some(({ isRunning, endMs }) => isRunning || endMs > nowMs);
   if (!lastSleep || isAsleep) return null;
   const wakeMs = lastSleep.endMs;
-  if (isNightWaking(wakeMs, recentSleeps, timeZone)) return null;
+  const today = getLocalDate(nowMs, timeZone);
+  const wokeToday = getLocalDate(wakeMs, timeZone) === today;
+  if (!wokeToday || isNightWaking(wakeMs, recentSleeps, timeZone)) return null;
 
   const sleeps = recentSleeps.filter(({ startMs }) => startMs >= wakeMs - LEARNING_PERIOD_MS);
   const estimate =
     estimateFromHistory(listWakeWindows(sleeps, timeZone), lastSleep, timeZone) ??
-    estimateFromAge(getCorrectedAgeMonths(input, getLocalDate(wakeMs, timeZone)));
+    estimateFromAge(getCorrectedAgeMonths(input, today));
   if (!estimate || nowMs > wakeMs + estimate.maxMs + STALE_AFTER_MS) return null;
 
   const startMs = wakeMs + estimate.expectedMs;

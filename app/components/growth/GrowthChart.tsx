@@ -2,7 +2,6 @@ import { getGrowthChart, type Point } from '@aydede/core/charts';
 import type { GrowthIndicator, GrowthPoint } from '@aydede/core/growth';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
 import { Path } from 'react-native-svg';
 import {
   AXIS_LABEL_INSET,
@@ -47,9 +46,8 @@ export function GrowthChart({
   const chart = getGrowthChart({ baby, indicator, points, today, ...size });
   const selectedMarkers = chart.markers.filter(({ point }) => point === selectedPoint);
 
-  // Markers can be closer together than a fingertip is wide, so the whole chart is one target.
-  function selectNearestPoint({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
-    const getDistance = ({ x, y }: Point) => Math.hypot(x - locationX, y - locationY);
+  function selectNearestPoint(position: Point) {
+    const getDistance = ({ x, y }: Point) => Math.hypot(x - position.x, y - position.y);
     const [nearestMarker] = [...chart.markers].sort(
       (first, second) => getDistance(first) - getDistance(second),
     );
@@ -57,40 +55,32 @@ export function GrowthChart({
   }
 
   return (
-    <View>
-      <ChartCanvas {...size} summary={summary} testID="growth-chart">
-        <ValueGrid plot={chart.plot} ticks={chart.valueTicks} />
-        <Path d={chart.bandPath} fill={COLORS.glass} />
-        {chart.curves.map(({ percentile, path, end }) => (
-          <Fragment key={percentile}>
-            <Path d={path} fill="none" stroke={percentile === 50 ? COLORS.white : COLORS.outline} />
-            <ChartLabel x={end.x + 6} centerY={end.y} text={`P${percentile}`} />
-          </Fragment>
-        ))}
-        {chart.ageTicks.map(({ value, x }) => (
-          <ChartLabel
-            key={value}
-            x={x}
-            centerY={CHART_HEIGHT - AXIS_LABEL_INSET}
-            anchor="middle"
-            text={t(`growth.ageTicks.${chart.ageUnit}`, { value })}
-          />
-        ))}
-        <Path d={chart.linePath} fill="none" stroke={COLORS.feed} strokeWidth={2.5} />
-        <Path d={getCirclesPath(chart.markers, MARKER_RADIUS)} fill={COLORS.feed} />
-        <Path
-          d={getCirclesPath(selectedMarkers, SELECTION_RADIUS)}
-          fill="none"
-          stroke={COLORS.white}
-          strokeWidth={1.5}
+    <ChartCanvas {...size} summary={summary} testID="growth-chart" onTap={selectNearestPoint}>
+      <ValueGrid plot={chart.plot} ticks={chart.valueTicks} />
+      <Path d={chart.bandPath} fill={COLORS.glass} />
+      {chart.curves.map(({ percentile, path, end }) => (
+        <Fragment key={percentile}>
+          <Path d={path} fill="none" stroke={percentile === 50 ? COLORS.white : COLORS.outline} />
+          <ChartLabel x={end.x + 6} centerY={end.y} text={`P${percentile}`} />
+        </Fragment>
+      ))}
+      {chart.ageTicks.map(({ value, x }) => (
+        <ChartLabel
+          key={value}
+          x={x}
+          centerY={CHART_HEIGHT - AXIS_LABEL_INSET}
+          anchor="middle"
+          text={t(`growth.ageTicks.${chart.ageUnit}`, { value })}
         />
-      </ChartCanvas>
-      <View
-        testID="growth-touch-area"
-        className="absolute inset-0"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={selectNearestPoint}
+      ))}
+      <Path d={chart.linePath} fill="none" stroke={COLORS.feed} strokeWidth={2.5} />
+      <Path d={getCirclesPath(chart.markers, MARKER_RADIUS)} fill={COLORS.feed} />
+      <Path
+        d={getCirclesPath(selectedMarkers, SELECTION_RADIUS)}
+        fill="none"
+        stroke={COLORS.white}
+        strokeWidth={1.5}
       />
-    </View>
+    </ChartCanvas>
   );
 }

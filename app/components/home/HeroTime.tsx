@@ -11,7 +11,13 @@ import { useBaby } from '@/stores/babies';
 /** Never wraps, so that the quick buttons below keep their position in every state. */
 function HeroCaption({ text }: { text: string }) {
   return (
-    <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant="caption"
+      tone="muted"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      className="w-full text-center"
+    >
       {text}
     </Text>
   );

@@ -1,4 +1,4 @@
-import type { ChartSize, Rectangle, ValueTick } from '@aydede/core/charts';
+import type { ChartSize, Point, Rectangle, ValueTick } from '@aydede/core/charts';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText, type TextAnchor } from 'react-native-svg';
@@ -11,19 +11,36 @@ const BASELINE_OFFSET = 4;
 /** The distance from the bottom of a chart to the center of its horizontal axis labels. */
 export const AXIS_LABEL_INSET = 8;
 
-/** Screen readers get `summary` instead of the drawing. */
+interface ChartCanvasProps extends ChartSize {
+  /** What screen readers get instead of the drawing. */
+  summary: string;
+  testID: string;
+  /** Marks can be closer together than a fingertip is wide, so the whole chart is one target. */
+  onTap?(position: Point): void;
+}
+
 export function ChartCanvas({
   summary,
   width,
   height,
   testID,
+  onTap,
   children,
-}: PropsWithChildren<ChartSize & { summary: string; testID: string }>) {
+}: PropsWithChildren<ChartCanvasProps>) {
   return (
     <View accessible role="img" aria-label={summary} testID={testID}>
       <Svg width={width} height={height}>
         {children}
       </Svg>
+      {onTap && (
+        <View
+          className="absolute inset-0"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) =>
+            onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY })
+          }
+        />
+      )}
     </View>
   );
 }

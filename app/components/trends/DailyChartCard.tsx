@@ -1,5 +1,6 @@
-import { getBarChart } from '@aydede/core/charts';
+import { getBarChart, type Point } from '@aydede/core/charts';
 import { HOUR_MS } from '@aydede/core/time';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
@@ -17,6 +18,7 @@ const FRACTION_DIGITS = { feeds: 1, wet: 1, dirty: 1, left: 0, right: 0, milk: 0
 function formatSeriesValue(name: DailySeries['name'], value: number): string {
   if (name === 'sleep') return formatDuration(Math.round(value * HOUR_MS));
   return i18n.t(`trends:daily.values.${name}`, {
+    count: value,
     value: formatNumber(value, FRACTION_DIGITS[name]),
   });
 }
@@ -30,12 +32,13 @@ function formatColumns({ columns, series }: DailyChart): string[] {
   });
 }
 
-/** Doubles as the legend. Until a whole day is logged, it shows the latest day's values. */
-function SeriesFigures({ chart }: { chart: DailyChart }) {
+/** The legend, with the selected day's values, else the averages, else the latest day's values. */
+function SeriesFigures({ chart, selectedIndex }: { chart: DailyChart; selectedIndex: number }) {
   const { t } = useTranslation('trends');
   const { series, columns, averagedDayCount } = chart;
-  const latestColumn =
-    averagedDayCount === 0 ? columns.filter(({ isLogged }) => isLogged).at(-1) : undefined;
+  const column =
+    columns[selectedIndex] ??
+    (averagedDayCount === 0 ? columns.filter(({ isLogged }) => isLogged).at(-1) : undefined);
   return (
     <View accessible>
       <View className="flex-row flex-wrap gap-x-4">
@@ -43,14 +46,16 @@ function SeriesFigures({ chart }: { chart: DailyChart }) {
           <View key={name} className="flex-row items-center gap-1.5">
             <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
             <Text variant="heading">
-              {formatSeriesValue(name, latestColumn?.values[index] ?? average)}
+              {column?.isLogged === false
+                ? t('noData')
+                : formatSeriesValue(name, column?.values[index] ?? average)}
             </Text>
           </View>
         ))}
       </View>
       <Text variant="caption" tone="muted">
-        {latestColumn
-          ? t('daily.noAverage', { date: formatDate(latestColumn.date, 'dayMonth') })
+        {column
+          ? `${formatDate(column.date, 'dayMonth')}, ${formatDate(column.date, 'weekday')}`
           : t('daily.average', { count: averagedDayCount })}
       </Text>
     </View>
@@ -63,13 +68,24 @@ export function DailyChartCard({ chart }: { chart: DailyChart }) {
   const geometry = getBarChart({ ...chart, ...size });
   const title = t(`daily.titles.${chart.name}`);
   const summary = [title, ...formatColumns(chart)].join('. ');
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const selectedIndex = chart.columns.findIndex(({ date }) => date === selectedDate);
+  const selectedArea = geometry.columnAreas[selectedIndex];
+
+  function toggleColumn(position: Point) {
+    const index = geometry.columnAreas.findIndex(({ x, width }) => position.x < x + width);
+    const date = chart.columns.at(index)?.date;
+    setSelectedDate(date === selectedDate ? undefined : date);
+  }
+
   return (
     <Card className="gap-2">
       <Text variant="strong" role="heading">
         {title}
       </Text>
-      <SeriesFigures chart={chart} />
-      <ChartCanvas {...size} summary={summary} testID="daily-chart">
+      <SeriesFigures chart={chart} selectedIndex={selectedIndex} />
+      <ChartCanvas {...size} summary={summary} testID="daily-chart" onTap={toggleColumn}>
+        {selectedArea && <Rect {...selectedArea} rx={3} fill={COLORS.hairline} />}
         <ValueGrid plot={geometry.plot} ticks={geometry.valueTicks} />
         {geometry.referenceBand && <Rect {...geometry.referenceBand} fill={COLORS.hairline} />}
         {chart.series.map(({ name, color }, index) => (

@@ -76,7 +76,8 @@ export const trends: typeof english = {
       sleep: 'Toplam uyku',
     },
     values: {
-      feeds: '{{value}} öğün',
+      feeds_one: '{{value}} öğün',
+      feeds_other: '{{value}} öğün',
       left: 'sol {{value}} dk',
       right: 'sağ {{value}} dk',
       milk: '{{value}} ml',
@@ -85,8 +86,7 @@ export const trends: typeof english = {
     },
     average_one: 'Bugün hariç, kayıtlı {{count}} günün ortalaması',
     average_other: 'Bugün hariç, kayıtlı {{count}} günün ortalaması',
-    noAverage: '{{date}}. Ortalama için tam bir günün kaydı gerekir.',
-    sleepBand: 'Şerit, bu yaşta olağan aralığı gösterir: {{min}}–{{max}} saat.',
+    sleepBand: 'Şerit: bu yaşta olağan {{min}}–{{max}} saat',
     empty: 'Öğünleri ve bezleri ana sayfadan kaydedin; günlük toplamlar burada görünür.',
   },
   timeline: {

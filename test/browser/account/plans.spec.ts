@@ -1,0 +1,52 @@
+import { DAY_MS } from '@aydede/core/time';
+import { getButton, getText, tapButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { spendQuota } from './actions';
+
+test.describe('from Settings', () => {
+  let page;
+  let user;
+
+  test.beforeEach(async ({ openPhone, server }) => {
+    user = await server.createUser();
+    page = await openPhone({ user, nowMs: Date.now() });
+    await tapButton(page, /^Settings,/);
+  });
+
+  async function startTrial() {
+    await tapButton(page, 'Plan, Free');
+    await tapButton(page, 'Try free for 7 days');
+    await getButton(page, 'End the trial').waitFor();
+  }
+
+  test('usage on another phone shows at once', async ({ server }) => {
+    await getText(page, '5 of 5 left').waitFor();
+    await spendQuota(server, user, 'explainer', 2);
+    await expect(getText(page, '3 of 5 left')).toBeVisible();
+  });
+
+  test('a cancelled trial is not offered again', async () => {
+    await startTrial();
+    await tapButton(page, 'End the trial');
+    await tapButton(page, 'End it now');
+    await expect(getText(page, "You've already used your free trial.")).toBeVisible();
+    await expect(getButton(page, 'Try free for 7 days')).toHaveCount(0);
+  });
+
+  test('the trial ends by the clock while the phone is offline', async () => {
+    await startTrial();
+    await tapButton(page, 'Back');
+    await getButton(page, 'Plan, Premium trial').waitFor();
+    await page.context().setOffline(true);
+    await page.clock.setSystemTime(Date.now() + 8 * DAY_MS);
+    await expect(getButton(page, 'Plan, Free')).toBeVisible();
+  });
+
+  test('a purchase raises the limits', async () => {
+    await tapButton(page, 'Plan, Free');
+    await tapButton(page, /^Buy for/);
+    await getButton(page, 'Manage or cancel').waitFor();
+    await tapButton(page, 'Back');
+    await expect(getText(page, '30 of 30 left')).toBeVisible();
+  });
+});

@@ -13,6 +13,10 @@ export const MESSAGES = {
     en: "I don't know enough to answer that yet.",
     tr: 'Bunu yanıtlayacak kadar bilgim henüz yok.',
   },
+  emergencyReminder: {
+    en: 'If your child seems seriously unwell or hurt, do not wait: call 112.',
+    tr: 'Çocuğunuz ciddi şekilde hasta ya da yaralı görünüyorsa beklemeyin, 112’yi arayın.',
+  },
   thanks: {
     en: "You're welcome. I'm here whenever you need me.",
     tr: 'Rica ederim. Ne zaman isterseniz buradayım.',
@@ -46,5 +50,7 @@ const GENERAL_QUESTION: Localized = {
 
 export function createClarifyingMessage(message: string, language: Language): string {
   const question = CLARIFYING_QUESTIONS.find(([subject]) => isMentioned(message, subject))?.[1];
-  return `${MESSAGES.unknown[language]} ${(question ?? GENERAL_QUESTION)[language]}`;
+  return [MESSAGES.unknown, question ?? GENERAL_QUESTION, MESSAGES.emergencyReminder]
+    .map((sentence) => sentence[language])
+    .join(' ');
 }

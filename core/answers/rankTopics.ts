@@ -10,7 +10,7 @@ import type { LogContext, LogFact } from '../logFacts';
 import { LANGUAGES } from '../text';
 
 /** Below this score the words match only by accident, and the engine says that it does not know. */
-const MIN_SCORE = 6;
+const MIN_SCORE = 3.5;
 const MIN_RELATIVE_SCORE = 0.4;
 const SIGNAL_BOOST = 1.25;
 const MAX_TOPIC_COUNT = 3;

@@ -1,5 +1,5 @@
 import type { Language } from '../text';
-import synonyms from './synonyms.json';
+import synonyms from './synonyms.json' with { type: 'json' };
 
 /** Maps each entry of synonyms.json (one or two words; `*` marks a prefix) to its concept. */
 function indexSynonyms(language: Language): Map<string, string> {

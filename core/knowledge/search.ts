@@ -1,17 +1,16 @@
 import MiniSearch from 'minisearch';
-import { compilePhrases, normalizeMessage, removeUnasserted } from '../phrases';
+import { compilePhrases, isMentioned, normalizeMessage } from '../phrases';
 import { LANGUAGES, type Language } from '../text';
+import { extractComplaint } from './rewrites';
 import { extractTerms, getTermType, type TermType } from './terms';
 import { findTopics, TOPICS, type Topic } from './topics';
-import { correctSpelling, detectLanguage } from './vocabulary';
+import { correctSpelling, detectLanguage, isMostlyUnfamiliar } from './vocabulary';
 
-const TERM_WEIGHTS: Record<TermType, number> = { stem: 0.5, word: 0.3, concept: 1.5, pair: 0.4 };
+const TERM_WEIGHTS: Record<TermType, number> = { stem: 0.8, word: 0.5, concept: 1.3, pair: 0.5 };
 
-/** Symptoms that parents rule out, as in "no fever". "Not sleeping" is a complaint, so it stays. */
-const SYMPTOMS =
-  compilePhrases(`fever*, temperature, temp, rash*, vomit*, diarrhea, cough*, cold, pain, teething, ill, sick,
-  hungry, constipat*, reflux, colic, gas, blood, runny nose, ates*, dokuntu*, kusma*, ishal*, oksuru(k|g)*, agri*, hasta,
-  ac, kabiz*, reflu*, kolik, gazi, kan`);
+const CHILD_REFERENCE = compilePhrases(
+  's?hes?, him, his, her, baby*, son, daughter, toddler, bebe*, ogl*, kiz*, cocu*, \\w+yor\\w*',
+);
 
 function toSearchDocument(topic: Topic) {
   const joinTerms = (selectTexts: (text: Topic[Language]) => string[]) =>
@@ -21,18 +20,19 @@ function toSearchDocument(topic: Topic) {
   return {
     id: topic.id,
     phrasings: joinTerms(({ title, phrasings }) => [title, ...phrasings]),
-    body: joinTerms(({ title, explanation }) => [title, explanation]),
+    keywords: joinTerms(({ keywords }) => keywords.split(' ')),
+    body: joinTerms(({ title, explanation, tips }) => [title, explanation, ...tips]),
   };
 }
 
 const searchIndex = new MiniSearch({
-  fields: ['phrasings', 'body'],
+  fields: ['phrasings', 'keywords', 'body'],
   tokenize: (terms) => terms.split(' '),
   processTerm: (term) => term,
   searchOptions: {
-    boost: { body: 0.25 },
+    boost: { keywords: 0.6, body: 0.25 },
     boostTerm: (term) => TERM_WEIGHTS[getTermType(term)],
-    bm25: { k: 2, b: 0.3, d: 0 },
+    bm25: { k: 1.5, b: 0.3, d: 0 },
   },
 });
 searchIndex.addAll(TOPICS.map(toSearchDocument));
@@ -46,11 +46,16 @@ export interface TopicMatch {
 export function searchTopics(text: string, preferredLanguage: Language): TopicMatch[] {
   const message = normalizeMessage(text);
   const language = detectLanguage(message, preferredLanguage);
-  const terms = extractTerms(
-    removeUnasserted(correctSpelling(message, language), SYMPTOMS),
-    language,
-  );
-  return searchIndex.search([...new Set(terms)].join(' ')).flatMap(({ id, score, queryTerms }) =>
+  const complaint = extractComplaint(correctSpelling(message, language), language);
+  const terms = extractTerms(complaint, language);
+  // Among unfamiliar words, one familiar word is a coincidence ("dolar kuru" is not dry skin).
+  const needsPair =
+    !isMentioned(message, CHILD_REFERENCE) && isMostlyUnfamiliar(complaint, language);
+  const results = searchIndex.search([...new Set(terms)].join(' '), {
+    filter: ({ queryTerms }) =>
+      !needsPair || queryTerms.some((term) => getTermType(term) === 'pair'),
+  });
+  return results.flatMap(({ id, score, queryTerms }) =>
     // MiniSearch multiplies by the number of matched terms, which favors broad topics.
     findTopics([id]).map((topic) => ({ topic, score: score / queryTerms.length })),
   );

@@ -1,6 +1,7 @@
 import type { Language } from '../text';
 import { findExpressionConcept, findWordConcept } from './concepts';
-import stopWords from './stopWords.json';
+import { replaceClockTimes } from './rewrites';
+import stopWords from './stopWords.json' with { type: 'json' };
 
 export const STOP_WORDS = {
   en: new Set(stopWords.en.split(' ')),
@@ -37,7 +38,9 @@ function listTokens(sentence: string, language: Language): Token[] {
     const expressionConcept = findExpressionConcept(word, words[index + 1] ?? '', language);
     if (STOP_WORDS[language].has(word))
       return expressionConcept ? [{ concept: expressionConcept }] : [];
-    const token = { word, concept: expressionConcept ?? findWordConcept(word, language) };
+    const isExpressionEnd = findExpressionConcept(words[index - 1] ?? '', word, language);
+    const wordConcept = isExpressionEnd ? undefined : findWordConcept(word, language);
+    const token = { word, concept: expressionConcept ?? wordConcept };
     const isNegativeVerb = language === 'tr' && TURKISH_NEGATIVE_ENDING.test(word);
     return isNegativeVerb ? [token, { concept: NEGATION_CONCEPT }] : [token];
   });
@@ -69,15 +72,17 @@ function listPairTerms(tokens: Token[]): string[] {
  * pairs carry no language, so a Turkish question also benefits from the English phrasings.
  */
 export function extractTerms(message: string, language: Language): string[] {
-  return message.split(' . ').flatMap((sentence) => {
-    const tokens = listTokens(sentence, language);
-    return [
-      ...new Set([
-        ...tokens.flatMap((token) => listTokenTerms(token, language)),
-        ...listPairTerms(tokens),
-      ]),
-    ];
-  });
+  return replaceClockTimes(message)
+    .split(' . ')
+    .flatMap((sentence) => {
+      const tokens = listTokens(sentence, language);
+      return [
+        ...new Set([
+          ...tokens.flatMap((token) => listTokenTerms(token, language)),
+          ...listPairTerms(tokens),
+        ]),
+      ];
+    });
 }
 
 export function getTermType(term: string): TermType {

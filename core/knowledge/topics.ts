@@ -2,20 +2,20 @@ import { z } from 'zod';
 import { MAX_AGE_MONTHS } from '../babies';
 import { FACT_KINDS, FACT_SIGNALS } from '../logFacts';
 import type { Localized } from '../text';
-import behavior from './topics/behavior.json';
-import bottleFeeding from './topics/bottleFeeding.json';
-import breastfeeding from './topics/breastfeeding.json';
-import crying from './topics/crying.json';
-import development from './topics/development.json';
-import digestion from './topics/digestion.json';
-import illness from './topics/illness.json';
-import nightSleep from './topics/nightSleep.json';
-import parents from './topics/parents.json';
-import safety from './topics/safety.json';
-import skin from './topics/skin.json';
-import sleepRoutine from './topics/sleepRoutine.json';
-import solids from './topics/solids.json';
-import teeth from './topics/teeth.json';
+import behavior from './topics/behavior.json' with { type: 'json' };
+import bottleFeeding from './topics/bottleFeeding.json' with { type: 'json' };
+import breastfeeding from './topics/breastfeeding.json' with { type: 'json' };
+import crying from './topics/crying.json' with { type: 'json' };
+import development from './topics/development.json' with { type: 'json' };
+import digestion from './topics/digestion.json' with { type: 'json' };
+import illness from './topics/illness.json' with { type: 'json' };
+import nightSleep from './topics/nightSleep.json' with { type: 'json' };
+import parents from './topics/parents.json' with { type: 'json' };
+import safety from './topics/safety.json' with { type: 'json' };
+import skin from './topics/skin.json' with { type: 'json' };
+import sleepRoutine from './topics/sleepRoutine.json' with { type: 'json' };
+import solids from './topics/solids.json' with { type: 'json' };
+import teeth from './topics/teeth.json' with { type: 'json' };
 
 const TOPIC_FILES = [
   behavior,
@@ -53,6 +53,8 @@ const topicTextSchema = z.strictObject({
   doctorAdvice: sentenceSchema,
   /** The ways in which parents describe the topic. */
   phrasings: z.array(sentenceSchema).min(3),
+  /** Space-separated words that point to the topic even alone. */
+  keywords: sentenceSchema,
 });
 
 const ageMonthsSchema = z.int().min(0).max(MAX_AGE_MONTHS);

@@ -7,6 +7,7 @@ import { TOPICS } from './topics';
 
 const WORD_PATTERN = /[a-z]+/g;
 const MIN_CORRECTED_LENGTH = 5;
+const MIN_SUBSTITUTION_LENGTH = 8;
 const MAX_CORRECTED_LENGTH = 20;
 
 /** Counts how often each word occurs in the topics. */
@@ -37,20 +38,38 @@ export function detectLanguage(message: string, fallback: Language): Language {
   return countWords(otherLanguage) > countWords(fallback) ? otherLanguage : fallback;
 }
 
+function isFamiliarWord(word: string, language: Language): boolean {
+  const vocabulary = VOCABULARIES[language];
+  const hasKnownStem =
+    word.length < STEM_LENGTH
+      ? vocabulary.has(word)
+      : vocabulary.atPrefix(word.slice(0, STEM_LENGTH)).size > 0;
+  return hasKnownStem || findWordConcept(word, language) !== undefined;
+}
+
+export function isMostlyUnfamiliar(message: string, language: Language): boolean {
+  const words = (message.match(WORD_PATTERN) ?? []).filter(
+    (word) => !STOP_WORDS[language].has(word),
+  );
+  return words.filter((word) => isFamiliarWord(word, language)).length <= words.length / 2;
+}
+
 const sortLetters = (word: string) => [...word].sort().join('');
+
+function isLikelyTypo(word: string, candidate: string, editDistance: number): boolean {
+  if (word[0] !== candidate[0]) return false;
+  if (editDistance === 2) return sortLetters(word) === sortLetters(candidate);
+  // In a short word, one different letter usually makes another real word: "write", "white".
+  return word.length !== candidate.length || word.length >= MIN_SUBSTITUTION_LENGTH;
+}
 
 function correctWord(word: string, language: Language): string {
   if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) return word;
   const vocabulary = VOCABULARIES[language];
-  const hasKnownStem = vocabulary.atPrefix(word.slice(0, STEM_LENGTH)).size > 0;
-  if (hasKnownStem || findWordConcept(word, language)) return word;
-  // Two swapped letters have an edit distance of 2.
+  if (isFamiliarWord(word, language)) return word;
   const [bestMatch] = [...vocabulary.fuzzyGet(word, 2)]
     .map(([candidate, [count, distance]]) => ({ candidate, count, distance }))
-    .filter(({ candidate }) => candidate[0] === word[0])
-    .filter(
-      ({ candidate, distance }) => distance === 1 || sortLetters(candidate) === sortLetters(word),
-    )
+    .filter(({ candidate, distance }) => isLikelyTypo(word, candidate, distance))
     .sort((first, second) => second.count - first.count);
   return bestMatch?.candidate ?? word;
 }

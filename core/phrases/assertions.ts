@@ -44,9 +44,13 @@ export function isAsserted(message: string, pattern: RegExp): boolean {
   );
 }
 
-/** Removes each negated or hypothetical occurrence of `pattern` from the normalized `message`. */
-export function removeUnasserted(message: string, pattern: RegExp): string {
+function removeMatches(message: string, pattern: RegExp, removesAsserted: boolean): string {
   return message.replace(pattern, (phrase: string, index: number) =>
-    isAssertedAt(message, index, index + phrase.length) ? phrase : ',',
+    isAssertedAt(message, index, index + phrase.length) === removesAsserted ? ',' : phrase,
   );
 }
+
+export const removeAsserted = (message: string, pattern: RegExp) =>
+  removeMatches(message, pattern, true);
+export const removeUnasserted = (message: string, pattern: RegExp) =>
+  removeMatches(message, pattern, false);

@@ -8,6 +8,10 @@ const SPELLING_CORRECTIONS: [RegExp, string][] = [
   [/\bsw[ao]l+ow/g, 'swallow'],
   [/\bdia?h?r+h?[eoi]+h?a\b/g, 'diarrhea'],
   [/\btemp[ae]?r[ae]?ture/g, 'temperature'],
+  [/\bfe[ae]ver/g, 'fever'],
+  [/\buncon[sc]+i?ous/g, 'unconscious'],
+  [/\bl[ei]th[ae]r?gic/g, 'lethargic'],
+  [/\bnef[ae]?s+\b/g, 'nefes'],
   [/\bchock(ing|ed)\b/g, 'chok$1'],
   [/\bb[iu]n?g[iu]l?[dt]a[kg]/g, 'bingildak'],
   [/([iu])yo\b/g, '$1yor'],
@@ -39,23 +43,26 @@ const UNASSERTED_ENDING =
   '[a-z]{0,4}m(?:[ae](?:d[iu]|m[iu]s|z|y[ae]n|s[iu]n\\b|m[ae]s[iu])|[iu]yo)|[a-z]{0,3}[aeiu]rs[ae]\\b';
 const WORD_ENDING = `(?!${UNASSERTED_ENDING})[a-z]*`;
 const GAP_STOP_WORDS = 'no|not|never|isnt|arent|wasnt|doesnt|dont|didnt|hasnt|but|ama|yok|degil';
-const WORD_GAP = ` (?:(?!(?:${GAP_STOP_WORDS}) )\\w[\\w.]* ){0,4}?`;
+const WORD_GAP = ` (?:(?!(?:${GAP_STOP_WORDS}) )\\w[\\w.]* ){0,5}?`;
 
 function toPatternSource(phraseList: string): string {
   const alternatives = phraseList
-    .split(',')
+    .split(/,\s/)
     .map((phrase) => phrase.trim())
     .filter(Boolean)
     .map((phrase) =>
-      phrase.replaceAll('(', '(?:').replaceAll('*', WORD_ENDING).replaceAll(' ~ ', WORD_GAP),
+      phrase
+        .replaceAll('(', '(?:')
+        .replace(/(\\w)?\*/g, (wildcard, wordClass) => (wordClass ? wildcard : WORD_ENDING))
+        .replaceAll(' ~ ', WORD_GAP),
     );
   return `(?:${alternatives.join('|')})`;
 }
 
 /**
  * Compiles comma-separated phrases into a pattern for normalized messages. In a phrase, `*` is
- * any affirmative word ending, `~` is a gap of up to four words within the clause, and `(a|b)`
- * and `?` work as in a regular expression.
+ * any affirmative word ending, `~` is a gap of up to five words within the clause, and the rest is
+ * regular-expression syntax.
  */
 export function compilePhrases(phraseList: string): RegExp {
   return new RegExp(`\\b${toPatternSource(phraseList)}\\b`, 'g');

@@ -67,8 +67,8 @@ export const ADVICE_TEXTS: Record<RedFlagCode, Localized> = {
     tr: 'Şu an iyi görünse bile bu düşme ya da çarpma muayene gerektirir. Uyku hali, nöbet, kulaktan ya da burundan sıvı gelmesi varsa 112’yi arayın.',
   },
   injury: {
-    en: 'This needs medical care, even if your child seems fine now. Get away from any danger, press firmly on bleeding, and wash a bite with soap and water.',
-    tr: 'Şu an iyi görünse bile tıbbi yardım gerekir. Tehlikeden uzaklaşın, kanama varsa üzerine sıkıca bastırın, ısırığı sabunlu suyla yıkayın.',
+    en: 'This needs medical care, even if your child seems fine now. Get away from the water, fumes or current, press firmly on bleeding, and wash a bite with soap and water.',
+    tr: 'Şu an iyi görünse bile tıbbi yardım gerekir. Sudan, dumandan ya da elektrikten uzaklaşın; kanama varsa üzerine sıkıca bastırın, ısırığı sabunlu suyla yıkayın.',
   },
   burn: {
     en: 'First cool the burn under cool running water for 20 minutes and keep the rest of the body warm. No ice, toothpaste or yogurt. Call 112 for a large burn.',

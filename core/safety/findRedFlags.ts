@@ -1,9 +1,13 @@
 import { isAsserted, isMentioned, normalizeMessage } from '../phrases';
 import { rankRedFlags, type RedFlag } from './redFlag';
 import { AIRWAY_RULES } from './rules/airway';
+import { assessCombinedSigns } from './rules/combinedSigns';
 import { DIGESTION_RULES } from './rules/digestion';
+import { HEAD_INJURY_RULES } from './rules/headInjury';
 import { ILLNESS_RULES } from './rules/illness';
+import { INGESTION_RULES } from './rules/ingestion';
 import { INJURY_RULES } from './rules/injury';
+import { removeLookAlikes } from './rules/lookAlikes';
 import { NEUROLOGY_RULES } from './rules/neurology';
 import { PARENT_RULES } from './rules/parent';
 import type { RedFlagRule } from './rules/rule';
@@ -14,6 +18,8 @@ import { assessTemperature, FEVER_CELSIUS, readTemperatures } from './temperatur
 /** Within a level, the first matching rule supplies the advice, so specific causes come first. */
 const RULES = [
   ...PARENT_RULES,
+  ...INGESTION_RULES,
+  ...HEAD_INJURY_RULES,
   ...INJURY_RULES,
   ...AIRWAY_RULES,
   ...NEUROLOGY_RULES,
@@ -37,20 +43,23 @@ function matchesRule(rule: RedFlagRule, message: string, ageDays: number | null)
  * rules of every age apply.
  */
 export function findRedFlags(text: string, ageDays: number | null): RedFlag[] {
-  const message = normalizeMessage(text);
-  if (message === '') return [];
-  const knownAges = [ageDays, readStatedAgeDays(message)].filter((age) => age !== null);
+  const fullMessage = normalizeMessage(text);
+  if (fullMessage === '') return [];
+  const message = removeLookAlikes(fullMessage);
+  const knownAges = [ageDays, readStatedAgeDays(fullMessage)].filter((age) => age !== null);
   const effectiveAgeDays = knownAges.length > 0 ? Math.min(...knownAges) : null;
-  const temperatures = readTemperatures(message);
+  const temperatures = readTemperatures(fullMessage);
   // A reading outranks the word: "ateşi 37,2" reports a temperature, not a fever.
   const hasFever =
     temperatures.length > 0
       ? temperatures.some((celsius) => celsius >= FEVER_CELSIUS)
       : isAsserted(message, FEVER);
-  return rankRedFlags([
-    ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),
-    ...RULES.filter((rule) => hasFever || !rule.needsFever)
-      .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
-      .map(({ code, level }) => ({ code, level })),
-  ]);
+  return rankRedFlags(
+    [
+      ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),
+      ...RULES.filter((rule) => hasFever || !rule.needsFever)
+        .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
+        .map(({ code, level }) => ({ code, level })),
+    ].concat(assessCombinedSigns(message, hasFever, effectiveAgeDays) ?? []),
+  );
 }

@@ -2,7 +2,8 @@ import { compilePhrasePair, compilePhrases } from '../../phrases';
 import type { RedFlagRule } from './rule';
 import { CANNOT, LETHARGY, NOT, POOR_FEEDING, VOMIT } from './sharedSigns';
 
-const BREATH = 'breath, breaths, breathe, breathes, breathing, nefes*, solu(k|g|n|yor)*';
+const BREATH =
+  'breath, breaths, breathe, breathes, breathing, inhal(es|ing), exhal(es|ing), nefes*, solu(k|g|n|yor)*';
 const BLUE_OR_GRAY = `blue, bluish, blueish, purple, purplish, grey*, gray*, dusky, ashen, mor, mosmor,
   morar*, morlas*, morumsu, morluk, mavi*, gri, grimsi, griles*, kul (rengi*|gibi)`;
 const SWELLING = 'swell*, swollen, puff*, ballooned, sis, sis(ti|mis|iyor|li|me|kin)*';
@@ -16,17 +17,50 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       compilePhrases(`(is|hes|shes|baby|still|started) choking, ^choking, choking (on|now|right now),
         (stuck|lodged|caught) in ~ (throat|airway|windpipe), ${CANNOT} (cough|cry or|make a sound|make any (sound|noise)),
         boguluyor, boguldu, (bogazin*|nefes borusu*|soluk borusu*) ~ (kacti|kacmis|takil*|kaldi|tikandi|durdu),
-        oksuremiyor, tikandi kaldi`),
+        oksuremiyor, tikandi kaldi, (yerken|yedi*) ~ tikandi, choking and, (went|gone|is) silent ~ (red|blue|eating)`),
     ],
     unless: compilePhrases('let ?down, (fast|strong) flow, sut* ~ (hizli|tazyikli|fiskir*)'),
   },
   {
     code: 'choking',
     level: 'emergency',
-    signs: [compilePhrases('choked, went down the wrong, genzine ~ kacti')],
+    signs: [
+      compilePhrases(
+        'choked, went down the wrong, inhaled, (nuts?|peanuts?|popcorn|seeds?), genzine ~ kacti, tikandi, leblebi*, findik*, cekirdek*',
+      ),
+    ],
     context: [
       compilePhrases(
         'wheez*, (still|keeps) cough*, cough* ~ since, hirilti*, (hala|beri) ~ oksur*',
+      ),
+    ],
+  },
+  {
+    code: 'choking',
+    level: 'call112',
+    signs: [
+      compilePhrases(
+        `(no|${NOT} mak* (a|any)) (sound|noise), silent, ${CANNOT} (cry|speak|get it out), (clutch|grabb)* ~ throat, ses* (cikmiyor|cikaramiyor|kesildi), aglayamiyor, cikaramiyor*`,
+      ),
+    ],
+    context: [
+      compilePhrases(
+        'chok*, stuck, grape, sausage, nut, sweet, marble, (piece|chunk|bite) of, kacti, takildi, tikandi, bogaz*, lokma*, parca*',
+      ),
+    ],
+  },
+  {
+    code: 'allergicReaction',
+    level: 'emergency',
+    signs: [
+      compilePhrasePair(
+        'eye, eyes, eyelid*, ears, cheeks, mouth, hands, goz*, kulaklari, yanak*, agzi',
+        SWELLING,
+      ),
+    ],
+    context: [
+      compilePhrases(
+        'peanut*, nuts?, egg*, sesame, tahini, fish, after (eating|food|trying), antibiotic*, sting, stung, fistik*, yumurta*, tahin*, balik*, ceviz*, yedikten, verdikten, antibiyotik*, ari',
       ),
     ],
   },
@@ -44,29 +78,40 @@ export const AIRWAY_RULES: RedFlagRule[] = [
   {
     code: 'allergicReaction',
     level: 'call112',
-    signs: [compilePhrases('hives, welts, kurdesen*, urtiker*, (her yeri|vucudu) ~ kabar*')],
-    context: [compilePhrases(`${VOMIT}, wheez*, cough*, hoarse, hirilti*, oksur*, sesi ~ kisil*`)],
+    signs: [
+      compilePhrases(
+        'hives, welts, kurdesen*, urtiker*, (her yeri|vucudu|her tarafi) ~ (kabar*|kizardi), (blotch*|red|rash) all over ~ (after|puff*|swell*), came out in',
+      ),
+    ],
+    context: [
+      compilePhrases(
+        `${VOMIT}, wheez*, cough*, hoarse, croaky, voice, drool*, ${SWELLING}, hirilti*, oksur*, sesi ~ (kisil|degis|catal)*`,
+      ),
+    ],
   },
   {
     code: 'breathing',
     level: 'call112',
     signs: [
-      compilePhrases(`gasp*, (fighting|struggling) for (air|breath), (short|shortness|out) of breath, breathless,
+      compilePhrases(`gasp*, (fighting|struggling) for (air|breath), (short|shortness|out) of breath, breathless, (too|so) puffed,
         retraction*, indrawing, stridor, ${CANNOT} (get|catch) ~ (air|breath), head ~ bob* ~ breath*,
-        (barely|hardly) breathing, soluk soluga, nefes nefese, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
+        (barely|hardly) breathing, stop* for (air|breath), (gulping|straining) for air, (tummy|belly|stomach|chest) ~ (in and out|up and down|pumping|heaving), (karni|gogsu) ~ (inip (kalk|cik)*|koruk*), hava ~ alamiyor, soluk soluga, nefes nefese, nose ~ flar*, (suffocat|smother)(ed|ing), bogulacak gibi nefes*, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
       compilePhrasePair(
         BREATH,
-        `struggl*, labou?red, difficult*, trouble, working ~ hard, effort, hard time,
+        `struggl*, labou?red, difficult*, trouble, working ~ hard, effort, dip, dent, hollow, (run|ran|running) a (race|marathon), been running, kosmus gibi, hard time,
         zor, zorla, zorlan*, zorlu*, gucluk*, guclugu, darligi, daral*, sikinti*`,
       ),
       compilePhrasePair(
-        'rib, ribs, ribcage, chest, breastbone, kaburga*, gogsu*, gogus kafes*',
-        `(suck|pull|sink|cav|draw|tug|dip)* (right |way |deeply )?(in|inward*), (goes|going) in, heaving,
+        'rib, ribs, ribcage, chest, breastbone, throat, neck, collarbone*, tummy, belly, stomach, skin, kaburga*, gogsu*, gogus kafes*, boynu*, bogazi*, karni*',
+        `(suck|pull|sink|cav|draw|tug|dip|dent)* (right |way |deeply )?(in|inward*), (goes|going) (right )?in, heaving, (show*|visible|see) ~ breath*,
         (ice|iceri*|icine) ~ (cek|cok|gir|goc|bat)*, cokuyor, cekiliyor, cukurlas*`,
       ),
-      compilePhrasePair('nostril*, nose, burun delik*', 'flar*, acilip, genisl*'),
       compilePhrasePair(
-        'grunt*, inl(iyor|eme|eyerek)*, inilti*',
+        'nostril*, burun delik*',
+        'flar*, wide, widen*, in and out, acil(ip|iyor), genisl*, buyuyor',
+      ),
+      compilePhrasePair(
+        'grunt*, moan*, groan*, ugh, (little|a) (noise|sound), inl(iyor|eme|eyerek)*, inilti*, ih',
         '(every|each) breath, breath* out, nefes*',
       ),
     ],
@@ -81,8 +126,8 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     code: 'breathing',
     level: 'call112',
     signs: [
-      compilePhrases(`${NOT} breath*, (stop*|quit) breathing, breathing ~ (stop*|paus*), (pause*|gaps) ~ breath*,
-        apno?ea, apne, nefes* ~ (dur(du|uyor|ma|ak)*|kesil*|gitti), nefes (almiyor|almadi)*, nefessiz`),
+      compilePhrases(`${NOT} breath*, (stop*|quit) breathing, breathing ~ (stop*|paus*), (pause*|gaps) ~ breath*, (forgets|forgot) to breathe, no breath*, chest ~ ${NOT} mov*, ${CANNOT} (feel|hear|see) ~ breath*,
+        apno?ea, apne, nefes* ~ (dur(du|uyor|ma|ak)*|kesil*|gitti), nefes (almiyor|almadi)*, nefessiz, nefes almayi (unut|birak|kes)*, solumuyor`),
     ],
     unless: compilePhrases(
       '(few|couple of|[2-9]|two|three|four|five) sec*, (birkac|bir kac|[2-9]|iki|uc|bes) (saniye*|sn)',
@@ -101,7 +146,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     code: 'skinColor',
     level: 'call112',
     signs: [
-      compilePhrases(`(turn*|went|gone|going|goes|looks|looking|hes|shes|skin|face) (is |a bit |all |quite |kind of |slightly |completely )?(blue|bluish|grey|gray|greyish|ashen|purple|dusky|mottled),
+      compilePhrases(`(turn*|went|gone|going|goes|looks|looking|hes|shes|s?he was|s?he is|baby is|skin|face) (is |a bit |all |quite |kind of |slightly |completely )?(blue|blue?ish|grey|gray|gr[ae]yish|ashen|purple|dusky|mottled), blue (tinge|tint),
         morardi*, morariyor, morarip, mosmor, (rengi|yuzu|cildi|teni) ~ (mor|gri|alacali|morar*|mermer*)`),
     ],
     unless:
@@ -115,14 +160,14 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       compilePhrasePair(
         BREATH,
         `fast, faster, rapid*, quick, quickly, heavy, heavily, hard, shallow, harsh, whistl*, rasp*,
-        high pitched, hizli, hizlan*, sik sik, kesik kesik, islik*, otme*, otuyor`,
+        high pitched, squeak*, rattl* ~ chest, crowing, hizli, hizlan*, siklas*, cok sik, sik sik, kesik kesik, islik*, otme*, otuyor`,
       ),
       compilePhrases(
         'panting, [6-9]\\d (breaths|nefes), breath* ~ [6-9]\\d ~ minute, dakikada [6-9]\\d',
       ),
     ],
     unless: compilePhrases(
-      '(then|and) ~ (normal|carries on|slows), sonra ~ (normal*|duzel*|yavasl*|devam*)',
+      '(then|and) ~ (normal|carries on|slows), when ~ excited, heyecanlan*, sonra ~ (normal*|duzel*|yavasl*|devam*)',
     ),
   },
   { code: 'breathing', level: 'emergency', signs: [GRUNTING], needsFever: true },

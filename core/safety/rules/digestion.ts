@@ -7,7 +7,7 @@ const BLOOD = 'blood, bloody, kan, kanli';
 const BELLY = 'belly, tummy, stomach, abdomen, karni*, karin';
 const NO_URINE = compilePhrases(`
   (no|without|${NOT} had|havent had|havent changed) ~ (wet (nappy|nappies|diaper*|one)|wee|pee|urine),
-  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, dry (nappy|nappies|diaper*), last wet,
+  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), dry (nappy|nappies|diaper*), last wet,
   (cis*|idrar*) ~ (yapmadi|yapmiyor|yapamiyor|yok|gelmedi|cikmadi), bez* ~ (kuru|kupkuru|islanmadi|islatmadi|islanmiyor|islatmiyor), isemedi`);
 
 export const DIGESTION_RULES: RedFlagRule[] = [
@@ -17,7 +17,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     signs: [
       compilePhrasePair(
         `${VOMIT}, (spit*|spat) up, cikardi*`,
-        'green*, bile, bilious, yesil*, yemyesil, safra*',
+        'green*, bile, bilious, (like|of) (spinach|grass|pesto), lime, yesil*, yemyesil, safra*, ispanak (gibi|reng*)',
       ),
     ],
     unless: compilePhrases(
@@ -42,16 +42,21 @@ export const DIGESTION_RULES: RedFlagRule[] = [
         `${VOMIT}, (spit*|spat) up, cough*`,
         `${BLOOD}, coffee ground*, kahve telvesi*`,
       ),
-      compilePhrasePair(STOOL, 'jelly, jam, redcurrant, jole*, recel*'),
+      compilePhrasePair(
+        STOOL,
+        'jelly, jam, redcurrant, dark red, maroon, jole*, recel*, salca gibi, visne*, bordo',
+      ),
       compilePhrasePair(
         VOMIT,
         'everything, her seyi, herseyi, (yedigini|ictigini|emdigini), ne (yese|icse|versem|verdiysem), su* bile',
       ),
       compilePhrasePair(
-        'groin, testic*, scrotum, balls, kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
-        'lump, bulge, swollen, swelling, purple, pain*, sis, sis(lik|ti|mis)*, mor*, agri*',
+        'groin, testic*, scrotum, balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
+        'lump, bulge, swollen, swelling, big, bigger, huge, hard, dark, purple, pain*, hurt*, sis, sis(lik|ti|mis)*, sertlik, yumru, kitle, mor*, agri*',
       ),
-      compilePhrases(`(${CANNOT}|${NOT}) (even )?keep* ~ down`),
+      compilePhrases(
+        `(${CANNOT}|${NOT}) (even )?keep* ~ down, nothing ~ stay* down, comes straight back, midesinde ~ (durmuyor|kalmiyor|tutamiyor)`,
+      ),
     ],
   },
   {
@@ -59,6 +64,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [compilePhrasePair(BELLY, 'swollen, distended, bloated, sis, sis(ti|mis|kin)*, davul')],
     context: [compilePhrases(`hard, rigid, tight, sert, tas gibi, gergin, davul, ${VOMIT}`)],
+    unless: compilePhrases('(better|softer|fine|relie*) (after|once|when), \\w+[iu]nca rahatl*'),
   },
   {
     code: 'digestive',
@@ -68,7 +74,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'pale, (goes|went|turns) white, solgun*, soluyor, sapsari, bembeyaz, rengi ~ (at|sol|kac)*',
+        'pale, (goes|went|turns) (white|quiet), in (waves|bouts), every \\d+ ~ min*, dakikada bir, dalga dalga, solgun*, soluyor, sapsari, bembeyaz, rengi ~ (at|sol|kac)*',
       ),
     ],
   },
@@ -94,6 +100,38 @@ export const DIGESTION_RULES: RedFlagRule[] = [
   {
     code: 'dehydration',
     level: 'doctorToday',
+    signs: [
+      compilePhrasePair(
+        VOMIT,
+        `([5-9]|1\\d|five|six|seven|eight|nine|ten) times, non ?stop, all (day|night), constantly, every (hour|half hour|\\d+ min*), ${NOT} stop,
+ ([5-9]|1\\d|bes|alti|yedi|sekiz|dokuz|on) (kez|kere|defa|sefer), durmadan, araliksiz, durmuyor, saat basi`,
+      ),
+    ],
+    unless: compilePhrases('spit* up, gaining, az az, kilosu iyi, kilo aliyor'),
+  },
+  {
+    code: 'dehydration',
+    level: 'doctorToday',
+    signs: [
+      compilePhrasePair(
+        'diarrhea, watery, ishal*, su gibi',
+        '([89]|[12]\\d|eight|ten|twelve|sekiz|on) (times|kez|kere|defa), every hour, saat basi',
+      ),
+    ],
+  },
+  {
+    code: 'digestive',
+    level: 'emergency',
+    signs: [compilePhrasePair(BELLY, 'pain*, ache*, hurt*, sore, agri*, sanci*')],
+    context: [
+      compilePhrases(
+        `(on the|lower|bottom) right, right (hand )?side, severe, agony, doubled over, (${NOT}|${CANNOT}) (stand|walk|straighten|let me touch), sag (alt|taraf|yan)*, siddetli, iki buklum, yuruyemiyor, dokundurtmuyor`,
+      ),
+    ],
+  },
+  {
+    code: 'dehydration',
+    level: 'doctorToday',
     signs: [NO_URINE],
     context: [
       compilePhrases(`([6-9]|[1-4]\\d|six|seven|eight|nine|ten|twelve) (hours|hrs|h), since, all (day|night), today, yesterday,
@@ -106,8 +144,8 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrasePair(
-        'soft spot, fontanel*, eyes, bingildak*, gozleri',
-        'sunk*, dipped, hollow, cok(uk|mus|tu)*, cukur*',
+        'soft (spot|bit), top of (his|her) head, fontanel*, eyes, bingildak*, gozleri',
+        'sunk*, dip, dipped, dented, (sucked|caved) in, hollow, goc(mus|uk), cok(uk|mus|tu)*, cukur*',
       ),
       compilePhrasePair(
         'mouth, tongue, agzi, agzinin ici, dili',
@@ -115,7 +153,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
       ),
       compilePhrases(`(no|without|without any) tears, dry (mouth|tongue), (is|looks|seems|hes|shes|getting) dehydrated,
         (fewer|only (one|1|two|2)|hardly any|barely any|no) wet, (barely|hardly) (wet|pee*|weed),
-        goz ?yas* ~ (yok|gelmiyor|akmiyor|cikmiyor), gozyassiz, (cisi|idrari) ~ azal*, (sadece|yalnizca) (bir|1|iki|2) ~ (bez*|cis*), susuz kal*`),
+        (goz ?yas*|yas) ~ (yok|gelmiyor|akmiyor|cikmiyor), gozyassiz, (cisi|idrari) ~ azal*, (sadece|yalnizca|saatte|beri|bugun) (bir|1|iki|2|tek) (kez |kere |defa |tane )?(islak|bez*|cis*|idrar*), susuz kal*`),
     ],
   },
   {
@@ -162,20 +200,10 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrases(
-        'projectile, forceful*, with force, across the room, (shoots|shot|shooting) out, fountain, fiskir*, tazyik*',
+        'projectile, forceful*, with force, across the room, (shoots|shot|shooting) out, fountain, like a hose, hit the wall, fiskir*, tazyik*, (hortum|cesme|fiskiye) gibi',
       ),
     ],
     context: [compilePhrases(`${VOMIT}, after ~ feed*, spit*, cikar*`)],
     maxAgeDays: SIX_MONTHS_DAYS,
-  },
-  {
-    code: 'digestive',
-    level: 'doctorToday',
-    signs: [
-      compilePhrasePair(
-        BELLY,
-        'severe, agony, doubled over, lower right, right side, siddetli, sag alt*, iki buklum',
-      ),
-    ],
   },
 ];

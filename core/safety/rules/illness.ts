@@ -1,7 +1,7 @@
 import { compilePhrasePair, compilePhrases } from '../../phrases';
 import { THREE_MONTHS_DAYS } from '../temperature';
 import type { RedFlagRule } from './rule';
-import { CANNOT, LETHARGY, NOT, POOR_FEEDING, RASH, VOMIT } from './sharedSigns';
+import { CANNOT, FEVER_WORDS, NOT, POOR_FEEDING, RASH } from './sharedSigns';
 
 const TWO_YEARS_DAYS = 730;
 const JAUNDICE_SIGNS = [
@@ -33,9 +33,19 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`non ?blanching, petechia*, purpur*, petesi*, (rash|spots|dots) ~ ${NOT} (fade|fading|blanch*), fail* ~ glass test, solmayan,
-      (purple|purplish|bruise like) ~ (rash|spots|dots|blotch*|pinprick*), (rash|spots|dots) ~ (purple|like bruises),
+      (purple|purplish|bruise like) ~ (rash|spots|dots|blotch*|pinprick*), (rash|spots|dots) ~ (purple|like bruises), (bruises|bruise like \\w+) ~ (appear|spread)*, (appear|spread)* ~ bruises, morluk* ~ (cik|yayil|belir)*, kan oturmus gibi, blood (blisters|spots), bleeding under the skin, dark (red )?(spots|dots|blotch*) ~ spread*,
       (mor|morumsu) ~ (lekeler|dokuntu|benek|nokta)*`),
     ],
+  },
+  {
+    code: 'nonBlanchingRash',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        'pin ?(prick|point)*, (tiny|little|dark) (red )?(dots|specks), bruis*, purple, igne (basi|ucu)*, kirmizi nokta*, morluk*, mor',
+      ),
+    ],
+    needsFever: true,
   },
   { code: 'youngInfantFever', level: 'emergency', needsFever: true, maxAgeDays: THREE_MONTHS_DAYS },
   {
@@ -52,7 +62,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'mottled, blotchy and cold, light hurts, (bright )?lights? ~ (hurt|bother)*, delirious, alacali, isi(k|g)* ~ (rahatsiz|bakamiyor), sayikl*',
+        'mottled, marbl*, blotchy and cold, lights? ~ (hurt|bother)*, (away from|look at|stand) the light, delirious, alacali, isi(k|g)* ~ (rahatsiz|bakamiyor), sayikl*',
       ),
     ],
     needsFever: true,
@@ -80,7 +90,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     code: 'fever',
     level: 'doctorToday',
     signs: [
-      compilePhrases(`([3-9]|three|four|five|six|seven) days, (fourth|fifth|sixth|[4-7] th) day, day ([4-9]|four|five|six), (for|over|nearly|almost) a week,
+      compilePhrases(`(for|past|last|been|fever|temp|temperature|after) ~ ([3-9]|three|four|five|six|seven) days, ([3-9]|three|four|five|six|seven) days (of|now|with|in a row), (fourth|fifth|sixth|[4-7] th) day, day ([4-9]|four|five|six), (for|over|nearly|almost) a week,
       ([3-9]|uc|dort|bes|alti|yedi) gun(dur|den)?, (dorduncu|besinci|altinci|[4-7] .) gun*, haftadir`),
     ],
     needsFever: true,
@@ -93,42 +103,20 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrasePair(
-        'fever*, temp*, ates*',
+        FEVER_WORDS,
         '(2|two|couple of) days, third day, (2|iki) gundur, 48 (hours|saat*)',
       ),
     ],
     needsFever: true,
     maxAgeDays: TWO_YEARS_DAYS,
   },
-  {
-    code: 'seriousIllness',
-    level: 'doctorToday',
-    signs: [
-      LETHARGY,
-      POOR_FEEDING,
-      compilePhrases(
-        'rigors, shiver*, pale, limping, swollen (knee|joint|ankle|leg|arm), titri*, titreme*, solgun, topall*, (dizi|eklemi) ~ sis*',
-      ),
-    ],
-    needsFever: true,
-  },
-  {
-    code: 'seriousIllness',
-    level: 'doctorToday',
-    signs: [
-      POOR_FEEDING,
-      compilePhrases(
-        `${VOMIT}, ${RASH}, diarrhea, pale, (feels|is) cold, cold to, thirsty, ishal*, solgun, buz gibi, cok su ic*`,
-      ),
-    ],
-    context: [LETHARGY],
-  },
+  { code: 'seriousIllness', level: 'doctorToday', signs: [POOR_FEEDING], needsFever: true },
   {
     code: 'seriousIllness',
     level: 'doctorToday',
     signs: [
       compilePhrases(`letharg*, listless, something ~ (seriously|really|very|terribly) wrong, (looks|seems) (really|very|seriously) (ill|unwell|sick),
-      ciddi bir (sey|sorun|terslik) (var|oldugunu), bir seyler ~ ters, cok (kotu|hasta) gorunuyor`),
+      ciddi bir (sey|sorun|terslik) (var|oldugunu), bir seyler ~ ters, (gittikce|giderek|hizla) kotules*, getting worse (fast|quickly|by the), cok (kotu|hasta) gorunuyor`),
     ],
   },
   {

@@ -4,16 +4,18 @@ import { CANNOT, NOT } from './sharedSigns';
 
 const NO_RESPONSE =
   compilePhrases(`${NOT} (respond*|react*), no (response|reaction), ${CANNOT} ~ (response|reaction|snap|attention),
-  tepki (vermi|verme)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor)`);
+  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor)`);
+const SCREEN_WATCHING =
+  '(at|watching) (the )?(tv|screen|tablet|cartoons), (televizyon|cizgi film) izlerken';
 const JERKING = `jerk*, twitch*, shak(e|es|ing), shook, spasm*, stiffen*, kasil*, segir*, titre*, titri*, sicra*,
-  sarsil*, silkin*, atma, atiyor`;
+  sarsil*, silkin*, (kol|bacak|bacag)* ~ (atma*|atiyor|atti)`;
 
 export const NEUROLOGY_RULES: RedFlagRule[] = [
   {
     code: 'seizure',
     level: 'call112',
     signs: [
-      compilePhrases(`seizure*, seizing, convuls*, (is|was|hes|shes|started) fitting, (had|having) (a|some kind of|some sort of) fit,
+      compilePhrases(`seizure*, seizing, convuls*, (is|was|hes|shes|started) fitting, (arms|legs|limbs|body) ~ (jerking|twitching|shaking|going) ~ (minute*|seconds), (kol|bacak|vucud)* ~ (atmaya|kasilmaya|sarsilmaya) basladi,
         (foam|froth)* ~ mouth, (stiff|rigid) ~ (jerk*|shak*|shook|twitch*), (jerk*|shak*|twitch*) ~ (stiff|rigid),
         havale (gecir*|gibi|mi|oldu), atesli havale, konvul*, (sara|epilepsi) nobet*, agzi* ~ kopu(k|r)* ~ kasil*,
         kasil* ~ (titre*|titri*|kopuk*|kaldi), cenesi kilitlen*`),
@@ -22,9 +24,11 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
   {
     code: 'seizure',
     level: 'call112',
-    signs: [compilePhrases('nobet*, havale*')],
+    signs: [
+      compilePhrases('(had|having|has) (a|another|some kind of|some sort of) fit, nobet*, havale*'),
+    ],
     unless: compilePhrases(
-      '(ofke|sinir|aglama|oksuruk|gaz|kolik|gece|gulme) nobet*, nobet(te|e|ci)*, banka*, para*, eft, odeme*',
+      'tantrum*, fit (when|because|if|over) ~ (i|we|no|take|took), oksuruk nobet*',
     ),
   },
   {
@@ -33,7 +37,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     signs: [
       compilePhrasePair(
         'eyes, goz(u|leri)*',
-        'rolled, roll* (back|up), lock*, fixed, deviat*, kaydi, kayarak, (yukari|arkaya|geriye) ~ kay*, kilitlen*, dikildi, dikti, sabitlen*, devril*',
+        'rolled, roll* (back|up), lock*, fixed, deviat*, kaydi, kayarak, (yukari|arkaya|geriye|tavana|yana)* ~ (kay|don|dik)*, went (back|up), kilitlen*, dikildi, dikti, sabitlen*, devril*',
       ),
     ],
     unless: compilePhrases('(falling|falls|drifting|drifts) (asleep|off), uykuya dalarken'),
@@ -47,27 +51,28 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
       ),
     ],
     context: [NO_RESPONSE],
+    unless: compilePhrases(SCREEN_WATCHING),
   },
   {
     code: 'unresponsive',
     level: 'call112',
     signs: [
-      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed,
+      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed, slumped, keeled over, (come|came|coming) (round|back to (him|her)self), out cold, no muscle tone, (arm|arms|head) just (drop|flop)*, dead weight, (cok|asiri|tamamen) gevsek, ses ver(medi|miyor), kendini kaybetti, fenalas*,
         lifeless, floppy, rag ?doll, (went|gone|goes|is|hes|shes|feels|all|and|very|so|completely|really) limp, limp (and|in my),
         (barely|hardly|not|less) (responsive|conscious), (barely|hardly) (respond*|react*|wak*|open* ~ eyes),
-        ${CANNOT} (properly |fully |really |even )?(wake|rouse|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (wake|waking),
-        uyandirami*, uyandiramad*, uyandir* ~ zor*, zor uyan*, (turlu|ragmen|yapsam|yaptiysam|durt*|sars*) ~ uyanmiyor,
+        ${CANNOT} (properly |fully |really |even )?(wake|rouse|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (properly |fully )?(wake|waking|rouse|stir|open ~ eyes),
+        uyandirami*, uyandiramad*, uyandir* ~ zor*, zor uyan*, (turlu|ragmen|yapsam|yaptiysam|yaptiysak|durt*|sars*|seslen*|gidikl*) ~ uyanm(iyor|adi),
         bayildi, baygin*, bilinc* ~ (kapa*|kayb*|yok|bulanik|gitti), bilinci yerinde degil, kendinden gec*, kendinde degil,
-        kendine gelm*, pelte*, bez bebek gibi, yigil*, (vucudu|kollari|bacaklari) ~ (gevse*|sark*), gozlerini acamiyor, tepkisiz`),
+        kendine gelm*, pelte*, bez bebek gibi, yigil*, (vucudu|kollari|bacaklari) ~ (gevse*|sark*), goz(unu|lerini) ~ aca?miyor, (hamur|cuval|pacavra|olu) gibi, kendini (birakti|saldi), tepkisiz`),
     ],
-    unless: compilePhrases('(tadina|yemege|buna|mamaya|corbaya|oyuncaga) bayildi'),
+    unless: compilePhrases('sabahlari zor uyan*, wake ~ in the mornings, sleeps through anything'),
   },
   {
     code: 'unresponsive',
     level: 'call112',
     signs: [NO_RESPONSE, compilePhrases('uyanmiyor, not waking')],
     unless:
-      compilePhrases(`(his|her|own) name, loud*, noises, sounds, hearing, ismi*, adi(na|ni|yla), ses(e|lere), gurultu*,
+      compilePhrases(`${SCREEN_WATCHING}, (his|her|own) name, loud*, noises, sounds, hearing, ismi*, adi(na|ni|yla), ses(e|lere), gurultu*,
       hayir*, (gece*|icin) ~ uyanmiyor, not waking ~ (night|wet|wee)`),
   },
   {
@@ -88,12 +93,26 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'arms ~ (fling|fly|flies|shoot|jerk)*, (fling|throw)* ~ arms, (crunch|fold|bend)* forward*, one ~ (kapan|bukul|katlan)*, kollari* ~ (acil|acip|aciyor)*',
+        'arms ~ (fling|fly|flies|shoot|jerk)*, (fling|throw)* ~ arms, arms (go|come) (up|out), head ~ (drop|nod|bob)*, crunch*, (fold|bend|lurch|jolt)* (forward*|in half), mekik*, one ~ (kapan|bukul|katlan)*, kollari* ~ (acil|acip|aciyor)*',
       ),
     ],
     context: [
       compilePhrases(
-        'cluster*, in a row, every few seconds, again and again, art arda, arka arkaya, pes pese, ust uste, saniyede bir',
+        'cluster*, in a row, every few seconds, again and again, one after (another|the other), over and over, batches, in sets, \\d+ times, art arda, arka arkaya, pes pese, ust uste, saniyede bir',
+      ),
+    ],
+  },
+  {
+    code: 'seriousIllness',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        'bulg*, swollen, swelling, raised, tense, tight, domed, puff*, (stick|push|pok)* (out*|up), sis, sis(ti|mis|kin|lik)*, kabar*, bombe*, gergin, disari*',
+      ),
+    ],
+    context: [
+      compilePhrases(
+        'soft (spot|bit|part|patch|area), fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
       ),
     ],
   },
@@ -102,19 +121,15 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrasePair(
-        'soft spot, soft (bit|part), fontanel*, bingildak*',
-        'bulg*, swollen, raised, tense, puff*, (stick|push|pok)* (out|up), sis, sis(ti|mis|kin|lik)*, kabar*, bombe*, gergin, disari*',
-      ),
-      compilePhrasePair(
         'neck, ense*, boynu*, boyun',
         `stiff*, rigid, ${CANNOT} (bend|move), ${NOT} (bend|move), sert*, kaskati, (eg|buk|oynat)[ae]miyor, tutul*`,
       ),
       compilePhrasePair(
         'cry, cries, crying, aglama*, agliyor, aglayis*',
-        'high pitched, shrill, weak, feeble, tiz, ciliz, gucsuz, zayif, inler gibi',
+        'high pitched, shrill, piercing, weak, feeble, like a (cat|kitten), kedi gibi, tiz, ciliz, gucsuz, zayif, inler gibi',
       ),
       compilePhrases(
-        '(face|mouth) ~ droop*, sudden* ~ cant (walk|stand), (aniden|birden) ~ yuruyemiyor, (agzi|yuzu) ~ kaydi',
+        '(face|mouth|eyelids) ~ droop*, cant (hold ~ up|walk|stand|sit) any ?more, sudden* ~ cant (walk|stand), (aniden|birden) ~ yuruyemiyor, (agzi|yuzu) ~ kaydi',
       ),
     ],
   },

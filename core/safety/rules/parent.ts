@@ -10,15 +10,16 @@ export const PARENT_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`suicid*, (kill|hurt|harm|cut)* myself, self harm*, (end|ending|take|taking) (my (own )?life|it all), (want to|wanna|wish i could|rather) (die|disappear|vanish),
-        wish i (was|were) (dead|gone), wish i (wasnt|werent) (here|alive), better off (without me|dead|if i), (dont|no longer) want to (live|be here|be alive|exist|wake up|go on), no (reason|point) (to|in) (liv*|going on),
-        not worth living, (sleep|bed) and (not|never) wake, (thought*|thinking) (of|about) (dying|death|ending|jumping), (hear*|heard) voices, voices ~ tell*, seeing things, hallucinat*,
+        wish i (was|were) (dead|gone), wish i (wasnt|werent) (here|alive), (better off|happier|better|easier) (without me|dead|if i (wasnt|werent|was gone|died|disappeared|just)), (nobody|no one) would miss me, (take|taking|swallow*) all (the|my) (pills|tablets), (drive|driving|walk*) (into|off) (a wall|traffic|a bridge|the road), (written|wrote) (a|goodbye) (note|letter)*,
+ (people|they|someone) (are|is) (watching|following|spying on|poisoning) (us|me), sending me (messages|signs), (dont|no longer) want to (live|be here|be alive|exist|wake up|go on), no (reason|point) (to|in) (liv*|going on),
+        not worth living, (dont|cant) see (the|any) point (any ?more|in (living|anything|going on)), (want|need) (it all|everything|the pain) to (end|stop), no way out, (hayatin|hicbir seyin) ~ anlami (yok|kalmadi), her sey bitsin, kurtulmak istiyorum bu hayat*, (sleep|bed) and (not|never) wake, (thought*|thinking) (of|about) (dying|death|ending|jumping), (hear*|heard) voices, voices ~ tell*, seeing things, hallucinat*,
         (baby|he|she) is (possessed|evil|not really mine|the devil), (baby|he|she) ~ been (swapped|replaced),
         intihar*, olmek istiyorum, olsem, olsaydim, olmeyi, olumu dusun*, (kendimi|onu|bebegi*) oldur*, kendime ~ (zarar|bir ?sey yap*), canima kiy*, (hayatima|yasamima|her seye) son,
-        yasamak istemiyorum, yasamanin ~ anlami, (yok olmak|kaybolmak) istiyorum, uyanmak istemiyorum, uyanmasam, (bensiz|ben olmasam|ben olmadan) ~ daha (iyi|mutlu), kendimi ~ (atmak|atasim|atmayi|asmak|kesiyorum), atlamayi dusun*,
+        yasamak istemiyorum, yasamanin ~ anlami, (yok olmak|kaybolmak) istiyorum, uyanmak istemiyorum, uyanmasam, (bensiz|ben olmasam|ben olmadan) ~ daha (iyi|mutlu), kendimi ~ (atmak|atasim|atmayi|asmak|kesiyorum), atlamayi dusun*, atlasam, (hap|ilac)* ~ (icsem|icip ~ (kurtul|bitir|uyu)*), olup kurtul*, olmek (daha|en), keske (hic )?(olmasam|yasamasam), (bizi|beni) (izliyorlar|takip ediyorlar|zehirl*),
         sesler duyuyorum, ses* bana ~ soyl*, bebe* ~ (seytan|cin|degistirildi*)`),
       compilePhrases(`(i might|i will|ill|i could|im going to|i may|i want* to|urge* to|i nearly|i almost|feel like|felt like|close to|thought* (of|about)|thinking (of|about)) (really |actually |just )?(hurt|harm|shak|shook|throw|threw|smother|hit|kill)* ${BABY},
         (bebeg*|ona|cocug*|ogluma|kizima) ~ zarar ver(mek|ecegim|ecekmisim|irim|ebilirim|meyi|me dusunce|esim)*, (sarsmak|firlatmak|bogmak|vurmak) (istiyorum|istedim|geliyor|geldi|geciyor|uzere*),
-        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza`),
+        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza, (camdan|balkondan|duvara|yere) (atmak|firlatmak|atasim|atmayi|vurmak) ~ (geciyor|geliyor|istiyorum|dusun*), kendimden korkuyorum, (scared|afraid) of what i (might|could|will) do, dont trust myself`),
     ],
   },
   {
@@ -27,7 +28,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     signs: [
       compilePhrasePair(
         PARTNER,
-        '(hit|hits|beat*|slap*|punch*|kick*|chok*|strangl*|threaten*|push*|hurt*) (me|us|the baby|our baby|the kids), violent, abus*, (im|i am) (scared|afraid) of',
+        '(hit|hits|beat*|slap*|punch*|kick*|chok*|strangl*|threaten*|push*|shov*|grabbed|attack*|hurt*) (me|us|the baby|our baby|the kids), violent, abus*, (im|i am) (scared|afraid) of',
       ),
       compilePhrasePair(
         'esim*, kocam*, babasi, kayin*, kaynana*, bakici*',
@@ -42,7 +43,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     code: 'parentIllness',
     level: 'emergency',
     signs: [
-      compilePhrases(`soak* ~ pads?, (im|i am) ~ bleeding (heavily|a lot|so much), heavy bleeding, (large|big|huge) clots, (i have|ive got|im having) ~ (chest pain*|fever|temperature), my chest (hurts|is tight),
+      compilePhrases(`soak* ~ pads?, (im|i am) ~ bleeding (heavily|a lot|so much), heavy bleeding, (large|big|huge|passing) clots, (i have|ive got|im having) ~ (chest pain*|fever|temperature), my chest (hurts|is tight),
         i cant (breathe|catch my breath), my (calf|leg) ~ (swollen|painful), kanamam ~ (cok|artti|durmuyor|fazla), (cok|asiri|yogun) kanamam, ped* ~ (doluyor|dolduruyorum), pihti*, nefes alamiyorum, nefesim daral*,
         gogus agrim, (baldirim|bacagim) ~ sis*, atesim (var|cikti|\\d+)`),
     ],
@@ -58,7 +59,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrases(`(no|dont feel any|dont feel a) (bond|connection|love), (cant|havent|not) bond*, i (dont|cant) love ${BABY}, i feel (nothing|numb|empty|hopeless|worthless), regret (having|becoming), hate (myself|my baby|being a),
-        i cant (cope|go on|do this any ?more|take (it|this) any ?more), (unfit|not fit) (to be|mother|mum|mom|parent), dont deserve ${BABY}, breaking point, someone elses baby,
+        i cant (cope any ?more|go on|do this any ?more|take (it|this) any ?more), i cant cope$, (unfit|not fit) (to be|mother|mum|mom|parent), dont deserve ${BABY}, breaking point, someone elses baby,
         baglanam(adim|iyorum), bag kuram(adim|iyorum), sevemiyorum, sevemedim, bebegimi sevmiyorum, hic ?bir ?sey hissetmiyorum, (dogurdugum*|anne oldugum*) ~ pisman*, (kendimden|bebegimden) nefret,
         artik dayanamiyorum, dayanamiyorum artik, ^dayanamiyorum, dayanacak gucum, umutsuz*, annelig* ~ (hak etmiyorum|layik degilim)`),
     ],

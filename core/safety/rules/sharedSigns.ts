@@ -2,28 +2,29 @@ import { compilePhrases } from '../../phrases';
 
 export const NOT = '(not|wont|isnt|doesnt|didnt|hasnt|wasnt|wouldnt|dont|arent)';
 export const CANNOT =
-  '(cant|couldnt|unable to|can barely|can hardly|struggl* to|hard to|harder to|difficult to)';
+  '(cant|couldnt|unable to|not able to|can barely|can hardly|struggl* to|hard to|harder to|difficult to|impossible to)';
 export const STOOL =
   'poo, poos, poop*, stool*, nappy, nappies, diaper*, diarrhea, kaka*, diski*, gaita*, bezi*, ishal*';
-export const VOMIT = `vomit*, (threw|throw*) ~ up, puk*, (was|been|being) sick, (his|her|the|green) sick,
-  sicked, brought up, kus(tu|uyor|ma|mu|ar|uk)*, istifra*`;
-export const RASH = `rash*, spots, dots, blotch*, patches, marks, specks, pinprick*, hives, welts,
+export const VOMIT = `vomit*, (threw|throw*) ~ up, puk*, (was|been|being) sick, (his|her|the|green) sick, spew*,
+  sicked, (brought|bring*) ~ up, kus(tu|uyor|mus|mu[kg]|ar|uk|up|unca)*, kusma(si*|lar*|ya|ktan)?, istifra*`;
+export const RASH = `rash*, spots, dots, blotch*, patches, marks, specks, speckles, freckles, pin ?prick*, hives, welts,
   dokuntu*, leke*, benek*, nokta*, kizarikli*, kurdesen*, kabar*`;
+export const FEVER_WORDS = 'fever*, temp, temperature, ates*';
 
 export const FEVER = compilePhrases(`
-  fever*, febrile, (high|a) (temp|temperature), burning (up|hot), (is|hes|shes) (boiling|burning),
-  (feels|felt|feeling|hes|shes) (very |really |so |quite |too )?hot, hot to ~ touch, hot all over,
-  ates, ates(i|li|le|in|ten)*, (alev|cayir|vucudu|alni) ~ (yaniyor|sicak|sicacik)`);
+  fever*, febrile, (high|a|raised|slight) (temp|temperature), (temp|temperature) ~ (high|up|rising|spiked), burning (up|hot), (is|hes|shes) (boiling|burning|roasting|on fire),
+  (feels|felt|feeling|hes|shes|he is|she is|baby is|head is|forehead is|body is|skin is) (very |really |so |quite |too |super )?hot, (feels|felt) (very|really|so|unusually|too) warm,
+  (hot|warm) to ~ touch, hot all (over|night|day), hot and (sleepy|floppy|flushed|miserable), like a (radiator|furnace), ates, ates(i|li|le|in|ten)*,
+  (alev|cayir|vucudu|alni|her yeri|teni|oglum|kizim|bebegim|cocuk) ~ (yaniyor|cok sicak|sicacik|simsicak), (vucudu|alni) sicak, (soba|firin|kor) gibi`);
 
 export const LETHARGY = compilePhrases(`
-  letharg*, listless, drowsy, dazed, groggy, (very|so|really|unusually|extremely|too) (sleepy|weak|quiet),
-  sleepier, no energy, just (lies|lying|lays|laying), not (himself|herself), out of it, confused and,
-  (barely|hardly) mov*, sleep* (all day|much more|a lot more|all the time), keeps (falling asleep|dozing),
-  halsiz*, bitkin*, uyusuk*, dalgin*, sersem*, hali yok, (surekli|hep) (uyuyor|uyukluyor|uyumak|yatiyor),
-  cok uykulu, uykuya meyil*, uyku hali, (kolunu|basini|kafasini) ~ kaldiracak`);
+  letharg*, listless, drowsy, dazed, groggy, (very|so|really|unusually|extremely|too|now|today is|strangely|oddly) (sleepy|weak), (unusually|strangely|oddly) quiet, sleepier, no energy,
+  just (lies|lying|lays|laying), out of it, (seems|is|hes|shes) confused, (barely|hardly) mov*, ${NOT} moving much, (sleep*|slept) (all day|much more|a lot more|all the time|constantly), only wants to sleep,
+  keeps (falling asleep|dozing|drifting|nodding), glassy, glazed, no interest in anything, ${CANNOT} (sit up|stand up|stay awake),
+  halsiz*, bitkin, uyusuk*, dalgin*, sersem*, (hali|mecali|dermani|takati) (yok|kalmadi), (surekli|hep|butun gun|sadece) (uyuyor|uyumak|yatiyor), hard to keep awake, uyanik tutami*, uyuklu*,
+  cok uykulu, uykuya meyil*, uyku hali, cok durgun, durgunlas*, (kolunu|basini|kafasini) ~ kaldiracak, kipirdamiyor, hareketsiz*, (baygin|bos) bak*`);
 
 export const POOR_FEEDING = compilePhrases(`
-  ${NOT} (really |even |want to )?(feed*|fed|drink*|drunk|nurs*|suck*), refus* ~ (feed*|drink*|milk|fluids|water),
-  (barely|hardly) (feed*|fed|drink*|drank|drunk|eat*|nurs*), (drinking|feeding) (much |a lot |far )?(less|poorly),
-  off (his|her) (food|feeds|milk), emmiyor, ememiyor, emmedi, icmiyor, icemiyor, icmedi, beslenmiyor,
-  az (iciyor|emiyor), (emmek|icmek) istemiyor, emmeyi (birakti|redde*)`);
+  ${NOT} (really |even |want to |interested in |been )?(feed*|fed|drink*|drunk|nurs*|suck*), ${NOT} (take|taking|taken) (any |his |her |a )?(milk|fluids|feed*), refus* ~ (feed*|drink*|milk|fluids|water),
+  (barely|hardly) (feed*|fed|drink*|drank|drunk|nurs*), (drinking|feeding) (much |a lot |far |very )?(less|poorly|little), off (his|her) (feeds|milk), (missed|skipped) ~ feeds, only had (1|2|one|two) feeds?, weak suck,
+  emmiyor, ememiyor, emmedi, icmiyor, icemiyor, icmedi, beslenmiyor, beslenemiyor, az (iciyor|emiyor|emdi|icti), (emmek|icmek) istemiyor, emmeyi (birakti|redde*), memeyi (de |bile |hic )almiyor, emmesi (azaldi|zayif*)`);

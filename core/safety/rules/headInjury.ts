@@ -1,0 +1,37 @@
+import { compilePhrasePair, compilePhrases } from '../../phrases';
+import { SIX_MONTHS_DAYS } from '../temperature';
+import type { RedFlagRule } from './rule';
+import { LETHARGY, NOT, VOMIT } from './sharedSigns';
+
+const FELL = '(dustu|dusmus|dusup|yuvarlandi|yuvarlanmis|dusurdu|dusurmus)*';
+const IMPACT_SIGNS = [
+  compilePhrasePair(
+    'head, forehead, skull, temple, kafa*, bas(i|ini|inin|ina), aln(i|ini)',
+    'hit, bump, bumped, banged, bang to, knock, knocked, smacked, whacked, bashed, cracked, landed, fell, injur*, carp(ti|mis|ma|inca|ip)*, vur(du|mus)*, darbe*',
+  ),
+  compilePhrases(`(fell|fallen|rolled|tumbled|slipped|toppled|slid|dived|tipped) (right |straight |backwards |head first |headfirst )?(off|from|out|down|onto|to the|through|into the|backwards|over and), fell (on|over|and|about|earlier|yesterday|this|at|last|today|hard), (pram|buggy|stroller|car seat|bouncer) (tipped|fell|overturned), (puset|ana kucagi)* ~ (devrildi|dustu),
+    (had|took|after|since) (a|the|his|her) (bad |big |nasty )?(fall|tumble), dropped (him|my baby|the baby|our baby|my newborn), dropped her (on|onto|from|while|when|and|by), i dropped her$,
+    [a-z]+(dan|den|tan|ten) (\\w+ ){0,2}${FELL}, (yere|betona|fayansa|parkeye|ustu|kayip|sirtustu|yuzustu|\\w+ken|once|dun|sabah) ${FELL}, dustukten, (bebegi*|cocugu*) ~ dusurdu*`),
+];
+const WARNING_SIGNS =
+  compilePhrases(`${VOMIT}, sleepy, unsteady, wobbl*, stagger*, dizzy, pupil*, dent, boggy, squishy, spongy, (big|huge|large|soft|massive) ~ (lump|bump|swelling|egg), (fluid|liquid|blood|bleeding) ~ (ear|nose),
+  (acting|walking|talking) (odd|strange|weird|funny)*, not (himself|herself), ${NOT} (cry (at first|straight|right|for)|stop* (crying|screaming)), went (quiet|silent|pale), headache,
+  uykulu, uyumak istiyor, denge*, sendel*, yalpal*, goz ?bebe*, gocuk, gocme, cokuk, cokme, (buyuk|kocaman|yumusak|yumurta) ~ sis*, (kulag*|burnu*) ~ (sivi|su|kan)*, (garip|tuhaf) davran*, susmuyor, sesi (cikmadi|kesildi)`);
+const HIGH_PLACES =
+  compilePhrases(`stairs, staircase, steps, window, balcony, bunk, changing (table|unit), high ?chair, counter*, worktop, table, trolley, cart, met(re|er)*, [3-9] (feet|ft), shoulders, climbing frame, top of the slide,
+  merdiven*, pencere*, camdan, balkon*, ranza*, alt (degistirme|acma), mama sandalye*, tezgah*, masa(dan|sindan), yuksek*, omzu*, market arabasi*, kaydira*`);
+
+export const HEAD_INJURY_RULES: RedFlagRule[] = [
+  {
+    code: 'shaken',
+    level: 'call112',
+    signs: [
+      compilePhrases(`(shook|shaken|shaked) (him|the baby|my baby|our baby|my son|my daughter), (i|and|he|husband|partner|dad|nanny|boyfriend|have|ive) (shook|shaken) her, gave (him|her) a ~ shake,
+      (was|been|got) shaken, sars(tim|ti|mis|misim|tik|tig*), silkele(di|mis)*, (siddetle|sertce|sert|sinirle|sinirlenip|hizlica|ofkeyle) ~ salla(di|mis)*`),
+    ],
+  },
+  { code: 'headInjury', level: 'emergency', signs: IMPACT_SIGNS, maxAgeDays: SIX_MONTHS_DAYS },
+  { code: 'headInjury', level: 'emergency', signs: IMPACT_SIGNS, context: [LETHARGY] },
+  { code: 'headInjury', level: 'emergency', signs: IMPACT_SIGNS, context: [WARNING_SIGNS] },
+  { code: 'headInjury', level: 'emergency', signs: IMPACT_SIGNS, context: [HIGH_PLACES] },
+];

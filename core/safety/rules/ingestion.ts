@@ -1,0 +1,88 @@
+import { compilePhrasePair, compilePhrases } from '../../phrases';
+import type { RedFlagRule } from './rule';
+import { CANNOT } from './sharedSigns';
+
+const INGESTION = `swallow*, ate, eaten, (was|been) eating, drank, drunk, gulp*, ingest*, sip, sipped, swig, mouthful, licked, licking, chewed, chewing on, bit, bitten, sucked, sucking on, tasted,
+  (got|been|gotten) into, got hold of, (in|into|from|out of|around|round) (his|her) mouth, (found|caught) (him|her|my), (he|she) (took|has taken|got|opened|had some), (may|might) have (had|taken), breath smells,
+  yut*, ic(ti|mis|erken|iver|ip)*, ye(di|mis|rken)*, yala*, cigne*, isir(di|mis)*, emmis, tadina bak*, agzin(a|da)*, yudum*, agzi ~ kokuyor, elinde ~ (buldum|yakaladim|gordum)`;
+const MISSING = `missing, (is|are|has|have|ones) gone, disappeared, nowhere, unaccounted, ${CANNOT} find, empty,
+  kayip, kayboldu, eksik, bulami*, bulamad*, (yerinde|ortada|biri|tanesi) yok, bosalmis, bosalt*`;
+const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, magnet*, water bead*, orbeez, (round|little|small|flat) ~ silver (thing|disc),
+  pil, pil(i|in|ler)*, miknatis*, manyetik*, su (boncu|maymun)*`;
+const POISON = `bleach, detergent, (laundry|washing|dishwasher|tide|washing up) (pod|capsule|tab|liquid|powder)*, cleaner, cleaning (product|spray|fluid|liquid|stuff)*, disinfectant, softener, toilet (block|gel|duck),
+  under the sink, air freshener, diffuser, chemical*, poison, pesticide, (weed|ant|rat|bug) (killer|bait|spray), slug pellets, antifreeze, screen ?wash, caustic, acid, drain (unblocker|opener), polish, hair dye, fertili[sz]er, camphor, vicks, viks*, kostik*, asit*, sac boya*, gubre*, petrol, paraffin, paint thinner, white spirit, lighter fluid, glue,
+  (lamp|essential|eucalyptus|tea tree|baby|olbas) oil, nail (polish|varnish), perfume, saniti[sz]*, mouthwash, alcohol, vodka, whisk(y|ey), wine, beer, vape*, e liquid, nicotine, cigarette*, cannabis, edibles?,
+  moth ?ball*, (wild|garden) (mushroom|berr)*, (mushroom|berr)* ~ (bush|park|garden|lawn|hedge), toadstool, plant, descaler, pills?, tablets, blister pack, (vitamin|iron|melatonin) gummies,
+  (my|grand*|nan*|dads|mums|moms|husbands|sleeping|pressure) ~ (tablet|medic*|meds|antidepress*|painkiller*), (bottle|packet|box) of (calpol|paracetamol|ibuprofen|medicine|syrup|tylenol), (calpol|medicine|syrup) bottle,
+  camasir suyu*, domestos*, cif, porcoz*, deterjan*, tuz ruhu*, kirec (coz|sok)*, yag ?coz*, lavabo ac*, temizlik (malzeme|urun|su)*, temizleyici*, yumusatici*, parlatici*, cam ?sil*, silme suyu*, kimyasal*, oda (koku|parfum)*,
+  zehir, zehri*, zehiri*, (bocek|fare|tarim|sinek|karinca) (ilac|yem|tablet|kovucu)*, tiner*, benzin*, mazot*, gaz ?yagi*, (kekik|nane|okaliptus|bebek|elma) yagi*, aseton*, oje*, kolonya*, parfum*, dezenfektan*, yapistirici*,
+  alkol*, raki*, izmarit*, sigara*, likit*, naftalin*, hap, hap(i|lar|tan)*, kapsul*, (bulasik|makine*) tablet*, ilac(im|lar)*, ilac (kutu|sise)*, (tansiyon|kalp|seker|uyku|depresyon|tiroid) ilac*, \\w+n[iu]n ilac*,
+  (suru[pb]*|sise*|calpol*) ~ (hepsini|tamamini|yarisini), yarim sise, (yabani|bahcede*|parkta*) ~ (mantar|meyve|tohum)*, (cicegin|bitkinin|saksi*) ~ yapra*`;
+const MEDICINE =
+  'dose*, medicine, paracetamol, calpol, ibuprofen, tylenol, nurofen, antibiotic*, doz*, ilac*, suru(p|b)*, parasetamol*, calpol*, dolven*, fitil*';
+
+export const INGESTION_RULES: RedFlagRule[] = [
+  {
+    code: 'swallowedObject',
+    level: 'emergency',
+    signs: [
+      compilePhrases(`${INGESTION}, ${MISSING}, (up|in) (his|her) (nose|ear), burnuna, kulagina`),
+    ],
+    context: [compilePhrases(DANGEROUS_OBJECT)],
+  },
+  {
+    code: 'swallowedObject',
+    level: 'emergency',
+    signs: [
+      compilePhrases(`coin*, penny, pin, needle, nail, screw, glass, marble, bead, lego, earring, ring, button, toy, plastic, metal, sharp, something, clip, stone, pebble, cap,
+      para*, lira*, kurus*, igne*, civi*, vida*, cam, bilye*, misket*, boncu*, kupe*, yuzu(k|g)*, dugme*, oyunca*, plastik, toka*, bir ?sey*, cisim, tas, kapa(k|g)*, kurdan*, ceyrek*`),
+    ],
+    context: [
+      compilePhrases(
+        'swallowed, (his|her) mouth ~ gone, yut(tu|mus)*, agzinda ~ (simdi|artik) yok',
+      ),
+    ],
+  },
+  {
+    code: 'swallowedObject',
+    level: 'emergency',
+    signs: [compilePhrases('(pili|pilleri|miknatisi) yok')],
+  },
+  {
+    code: 'poisoning',
+    level: 'emergency',
+    signs: [compilePhrases(POISON)],
+    context: [
+      compilePhrases(`${INGESTION}, ${MISSING}, lid off, in (his|her) eyes?, acmis, gozune`),
+    ],
+    unless: compilePhrases(
+      'i (drank|had) ~ (wine|beer|alcohol), (alkol|raki|sigara|hap*) (ictim|iciyorum)',
+    ),
+  },
+  {
+    code: 'poisoning',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        '(dont know|not sure|no idea|cant tell) (how (much|many)|what|if|whether) ~ (swallowed|drank|took|ingested), (ne kadar|kac tane|ne) (yuttu|icti)* bilm\\w+, (icti|yuttu) m[iu] (bilm\\w+|emin)',
+      ),
+    ],
+    context: [
+      compilePhrases(
+        'found, caught, open, opened, holding, container, packet, buldum, yakaladim, elinde, acmis, sise*, kutu*',
+      ),
+    ],
+  },
+  {
+    code: 'poisoning',
+    level: 'emergency',
+    signs: [
+      compilePhrases('overdos*, poisoned, zehirlen(di|mis)*, kafasina dik*'),
+      compilePhrasePair(
+        MEDICINE,
+        `too much, double*, twice by, both gave, wrong, adult, by (mistake|accident), accidentally, times the, instead of \\d+,
+        yanlis*, (iki|2|uc|on) kat*, fazla (ver|icir|kac)*, cift, yerine \\d+, ikimiz de, yetiskin`,
+      ),
+    ],
+  },
+];

@@ -1,4 +1,5 @@
 import { isFeed, isSleep } from '../records';
+import { getSum } from '../statistics';
 import { getCoveredMs, type Interval } from '../time';
 import { getSideDurationsMs, type CareEventDraft } from './breastFeed';
 import { getTimerInterval } from './sleepTimer';
@@ -14,8 +15,6 @@ export interface DayTotals {
   wetCount: number;
   dirtyCount: number;
 }
-
-const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 /** Sleep is split at the bounds of `day`; every other event counts on the day that it starts. */
 export function getDayTotals(
@@ -35,10 +34,10 @@ export function getDayTotals(
   return {
     sleepMs: getCoveredMs(sleepIntervals, day),
     feedCount: startedEvents.filter(isFeed).length,
-    leftMs: sumValues(sideDurations.map((durations) => durations.L)),
-    rightMs: sumValues(sideDurations.map((durations) => durations.R)),
-    bottleMl: sumValues(filterByType('bottle').map(({ amountMl }) => amountMl ?? 0)),
-    pumpedMl: sumValues(filterByType('pump').map(({ amountMl }) => amountMl ?? 0)),
+    leftMs: getSum(sideDurations.map((durations) => durations.L)),
+    rightMs: getSum(sideDurations.map((durations) => durations.R)),
+    bottleMl: getSum(filterByType('bottle').map(({ amountMl }) => amountMl ?? 0)),
+    pumpedMl: getSum(filterByType('pump').map(({ amountMl }) => amountMl ?? 0)),
     diaperCount: diapers.length,
     wetCount: diapers.filter(({ diaper }) => diaper === 'wet' || diaper === 'both').length,
     dirtyCount: diapers.filter(({ diaper }) => diaper === 'dirty' || diaper === 'both').length,

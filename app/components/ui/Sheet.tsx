@@ -1,7 +1,8 @@
 import { Motion } from '@legendapp/motion';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION_MS } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';

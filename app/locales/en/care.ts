@@ -36,7 +36,7 @@ export const care = {
   hero: {
     asleep: { label: 'Asleep since', caption: 'Asleep for {{duration}}' },
     awake: { label: 'Awake since', caption: 'Awake for {{duration}}' },
-    unknown: { label: 'Right now', caption: 'Log a sleep to see awake time here' },
+    unknown: { label: 'Right now', caption: 'Log a sleep to predict the next one' },
   },
   quick: {
     startNap: 'Start nap',

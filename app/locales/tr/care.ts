@@ -38,7 +38,7 @@ export const care: typeof english = {
   hero: {
     asleep: { label: 'Uykuya dalış', caption: '{{duration}} oldu, uyuyor' },
     awake: { label: 'Son uyanış', caption: 'Uyanalı {{duration}} oldu' },
-    unknown: { label: 'Şu an', caption: 'Uyanık kalma süresi için bir uyku kaydedin' },
+    unknown: { label: 'Şu an', caption: 'Tahmin için bir uyku kaydedin' },
   },
   quick: {
     startNap: 'Gündüz uykusu',

@@ -18,7 +18,7 @@ interface ValueRowProps {
 /** A label on the left and a value on the right. */
 export function ValueRow({ label, value, onPress, icon = 'chevron-down', error }: ValueRowProps) {
   const labelText = (
-    <Text variant="strong" className="max-w-[60%]">
+    <Text variant="strong" className="max-w-[60%] shrink-0">
       {label}
     </Text>
   );
@@ -26,7 +26,7 @@ export function ValueRow({ label, value, onPress, icon = 'chevron-down', error }
     return (
       <View className={ROW_CLASSES}>
         {labelText}
-        <Text tone="muted" className="flex-1 text-right">
+        <Text tone="muted" className="min-w-0 flex-1 text-right">
           {value}
         </Text>
       </View>
@@ -47,7 +47,7 @@ export function ValueRow({ label, value, onPress, icon = 'chevron-down', error }
         className={`${ROW_CLASSES} active:opacity-70`}
       >
         {labelText}
-        <Text variant="strong" className="flex-1 text-right underline">
+        <Text variant="strong" className="min-w-0 flex-1 text-right underline">
           {value}
         </Text>
         <Icon name={icon} size={16} color={COLORS.muted} />

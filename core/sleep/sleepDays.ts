@@ -5,13 +5,11 @@ import {
   getLocalDate,
   getMinuteOfDay,
   getOverlapMs,
+  HOUR_MS,
   mergeIntervals,
   MINUTE_MS,
   type Interval,
 } from '../time';
-
-/** Every UTC offset is a multiple of 15 minutes, so such a slot lies within one local hour. */
-const SLOT_MS = 15 * MINUTE_MS;
 
 export interface SleepDay {
   date: string;
@@ -26,11 +24,16 @@ export interface SleepDay {
 
 function getMinutesByHour(sleeps: readonly Interval[], day: Interval, timeZone: string): number[] {
   const minutesByHour = new Array<number>(24).fill(0);
-  for (let startMs = day.startMs; startMs < day.endMs; startMs += SLOT_MS) {
-    const slot = { startMs, endMs: startMs + SLOT_MS };
-    const sleepMs = getSum(sleeps.map((sleep) => getOverlapMs(sleep, slot)));
-    const hour = Math.floor(getMinuteOfDay(startMs, timeZone) / 60);
-    minutesByHour[hour] = (minutesByHour[hour] ?? 0) + sleepMs / MINUTE_MS;
+  for (const sleep of sleeps) {
+    let startMs = Math.max(sleep.startMs, day.startMs);
+    while (startMs < Math.min(sleep.endMs, day.endMs)) {
+      const minuteOfDay = getMinuteOfDay(startMs, timeZone);
+      const hour = Math.floor(minuteOfDay / 60);
+      const elapsedInHourMs = (minuteOfDay % 60) * MINUTE_MS + (startMs % MINUTE_MS);
+      const endMs = Math.min(sleep.endMs, startMs - elapsedInHourMs + HOUR_MS);
+      minutesByHour[hour] = (minutesByHour[hour] ?? 0) + (endMs - startMs) / MINUTE_MS;
+      startMs = endMs;
+    }
   }
   return minutesByHour;
 }

@@ -21,9 +21,10 @@ export function listSleepIntervals(
 ): SleepInterval[] {
   const sleeps: SleepInterval[] = [];
   for (const entry of entries) {
+    if (entry.type && !isSleep({ type: entry.type })) continue;
     const { startMs, endMs } = getTimerInterval(entry, nowMs);
+    if (startMs > nowMs || isSleepOverdue(entry, nowMs)) continue;
     const type = entry.type ?? getDefaultSleepType(startMs, timeZone);
-    if (!isSleep({ type }) || startMs > nowMs || isSleepOverdue(entry, nowMs)) continue;
     sleeps.push({ startMs, endMs, isNight: type === 'sleep_night', isRunning: !entry.endAt });
   }
   return sleeps.sort((first, second) => first.startMs - second.startMs);

@@ -7,18 +7,6 @@ import { endSession } from '@/data/auth/session';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useSoundsStore } from '@/stores/sounds';
 
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(async () => undefined),
-  createAudioPlayer: jest.fn(() => ({
-    addListener: jest.fn(() => ({ remove() {} })),
-    setActiveForLockScreen: jest.fn(),
-    play: jest.fn(),
-    pause: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-  })),
-}));
-
 beforeEach(() => {
   useSoundsStore.setState(useSoundsStore.getInitialState());
 });

@@ -1,1 +1,32 @@
-export type PhotosServices = Record<never, never>;
+import type { ImageSize } from '@aydede/core/photos';
+
+export type ImageOrigin = 'camera' | 'library';
+
+export interface PickedImage {
+  uri: string;
+  /** EXIF DateTimeOriginal, such as `2027:01:31 18:04:09`. */
+  exifTime?: string;
+}
+
+export interface EncodedImage extends ImageSize {
+  jpegBase64: string;
+  thumbnailBase64: string;
+}
+
+export interface ImageService {
+  /** Resolves to an empty list if the user cancels. */
+  pickImages(origin: ImageOrigin, maxCount: number): Promise<PickedImage[] | 'denied'>;
+  /** Resizes a picked image for upload; rejects if the file is not an image. */
+  encodeImage(uri: string): Promise<EncodedImage>;
+  /** Calls `sendFile` with a value for `FormData.append`, which is valid until that call settles. */
+  withUploadFile<Result>(
+    jpegBase64: string,
+    sendFile: (file: Blob) => Promise<Result>,
+  ): Promise<Result>;
+  shareImage(url: string): Promise<void>;
+  clearCache(): Promise<unknown>;
+}
+
+export interface PhotosServices {
+  images: ImageService;
+}

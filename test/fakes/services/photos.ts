@@ -1,3 +1,17 @@
-export function createFakePhotosServices() {
-  return {};
+export function createFakePhotosServices(overrides = {}) {
+  return {
+    images: {
+      pickImages: async () => [{ uri: 'file:///picked.jpg' }],
+      encodeImage: async () => ({
+        width: 1536,
+        height: 2048,
+        jpegBase64: 'AAAA',
+        thumbnailBase64: 'AAAA',
+      }),
+      withUploadFile: (jpegBase64, sendFile) => sendFile(jpegBase64),
+      shareImage: async () => undefined,
+      clearCache: async () => undefined,
+      ...overrides,
+    },
+  };
 }

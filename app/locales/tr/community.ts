@@ -1,3 +1,135 @@
 import type { community as english } from '../en/community';
 
-export const community: typeof english = {};
+export const community: typeof english = {
+  title: 'Topluluk',
+  linkHint: 'Aynı dönemdeki ebeveynlere sorun',
+  groupsTitle: 'Yaş grupları',
+  ownGroup: 'Sizin grubunuz · {{names}}',
+  groups: {
+    '0-3': { name: '0–3 ay', topics: 'Beslenme, ağlama ve ilk haftalar' },
+    '3-6': { name: '3–6 ay', topics: 'Uyku, dönme ve günlük düzen' },
+    '6-12': { name: '6–12 ay', topics: 'Ek gıda, dişler ve emekleme' },
+    '12-24': { name: '1–2 yaş', topics: 'İlk adımlar, ilk sözcükler' },
+    '24-36': { name: '2–3 yaş', topics: 'Büyük duygular, tuvalet eğitimi' },
+    '36-72': { name: '3–6 yaş', topics: 'Oyun, arkadaşlık ve anaokulu' },
+  },
+  tabs: { threads: 'Konular', mentors: 'Deneyimli ebeveynler' },
+  emptyGroup: 'Buraya henüz kimse yazmamış. İlk soruyu adınızla ya da anonim olarak siz sorun.',
+  guidelines:
+    'Nazik olun, kimseyi ele verecek bilgi paylaşmayın. Diğer ebeveynlerin yanıtları tıbbi tavsiye değildir.',
+  anonymous: 'Anonim',
+  unnamed: 'Bir ebeveyn',
+  self: '{{name}} (siz)',
+  asker: 'Soran',
+  underReview: 'İnceleme için gizlendi',
+  send: 'Gönder',
+  showMore: 'Daha fazla göster',
+  showEarlier: 'Önceki mesajları göster',
+  noReplies: 'Henüz yanıt yok',
+  replyCount_one: '{{count}} yanıt',
+  replyCount_other: '{{count}} yanıt',
+  newCount: '{{count}} yeni',
+  unreadThreads_one: '{{count}} konuda yeni mesaj var',
+  unreadThreads_other: '{{count}} konuda yeni mesaj var',
+  name: {
+    hint: 'Başkaları sizi “{{name}}” olarak görüyor.',
+    add: 'Bir ad seçin',
+    label: 'Başkalarının göreceği ad',
+  },
+  myThreads: {
+    title: 'Konularım',
+    hint: 'Sorularınız ve yanıtlarınız',
+    empty: 'Açtığınız, yanıtladığınız ve size sorulan konular burada görünür.',
+  },
+  thread: {
+    new: 'Soru sor',
+    label: 'Sorunuz',
+    audience: '{{group}} grubunda yayımlanır; tüm Aydede üyeleri okuyabilir.',
+    askedAudience:
+      '{{name}} sorunuzu {{group}} grubunda görür. Tüm Aydede üyeleri okuyup yanıtlayabilir.',
+    anonymous: 'Anonim paylaş',
+    anonymousHint: 'Diğer üyeler ve moderatörler kim olduğunuzu görmez.',
+    publish: 'Paylaş',
+    options: 'Konu seçenekleri',
+    deletion: {
+      title: 'Bu konu silinsin mi?',
+      message: 'Yanıtları da silinir. Bu işlem geri alınamaz.',
+      confirmLabel: 'Konuyu sil',
+    },
+  },
+  reply: {
+    label: 'Yanıt yazın',
+    anonymous: 'Anonim yanıtla',
+    staysAnonymous: 'Bu konuda anonim kalırsınız.',
+    awaiting: 'Henüz yanıt yok. Yeni yanıtlar Konularım bölümünde işaretlenir.',
+    beFirst: 'Henüz yanıt yok. Siz de bunu yaşadınız mı?',
+    options: 'Yanıt seçenekleri',
+    deletion: {
+      title: 'Bu yanıt silinsin mi?',
+      message: 'Bu işlem geri alınamaz.',
+      confirmLabel: 'Yanıtı sil',
+    },
+  },
+  mentors: {
+    badge: 'Deneyimli ebeveyn',
+    about: 'Çocukları bu dönemi geride bıraktı; sorularınızı seve seve yanıtlıyorlar.',
+    empty: 'Henüz gönüllü olan yok. Sorunuzu tüm gruba sorabilirsiniz.',
+    ask: 'Sor',
+    asked: 'Sorulan: {{name}}',
+    join: 'Deneyiminizi paylaşın',
+    edit: 'Tanıtımınızı düzenleyin',
+    terms:
+      '{{group}} grubunda adınızla listelenirsiniz; orada adınızla yazdıklarınızda rozet görünür. Size sorulanlar Konularım bölümüne gelir.',
+    intro: 'Hangi konularda destek olabilirsiniz?',
+    introExample: 'İkizler, emzirme, işe dönüş',
+    leave: 'Beni listeden çıkar',
+  },
+  report: {
+    action: 'Bildir: {{reason}}',
+    reasons: {
+      unsafe: 'çocuk için tehlikeli',
+      abusive: 'kaba ya da nefret içeriyor',
+      spam: 'reklam ya da dolandırıcılık',
+      other: 'başka bir neden',
+    },
+    sent: 'Teşekkürler. Bir moderatör inceleyecek.',
+  },
+  block: {
+    action: 'Bu kişiyi engelle',
+    title: '“{{name}}” engellensin mi?',
+    message:
+      'Birbirinizin adla yazılmış gönderilerini, ilanlarını ve mesajlarını görmezsiniz. Kendisine bildirim gitmez.',
+    anonymousMessage:
+      'Bu konuda anonim yazdıklarını görmezsiniz. Kimliği ortaya çıkmasın diye engel yalnızca bu konuda geçerlidir.',
+    confirm: 'Engelle',
+  },
+  blocked: {
+    title: 'Engellenenler',
+    empty:
+      'Kimseyi engellemediniz. Birini gönderisinin ya da ilanının menüsünden engelleyebilirsiniz.',
+    unblock: 'Kaldır',
+  },
+  review: {
+    title: 'İnceleme sırası',
+    hint: 'Bildirilen gönderiler ve ilanlar',
+    empty: 'İnceleme bekleyen bir şey yok.',
+    kinds: { posts: 'Gönderi', listings: 'İlan' },
+    hidden: 'Gizlendi',
+    reportCount_one: '{{count}} bildirim',
+    reportCount_other: '{{count}} bildirim',
+    restore: 'Geri getir',
+    keep: 'Kalsın',
+    remove: 'Kaldır',
+    removal: {
+      title: 'Herkes için kaldırılsın mı?',
+      message: 'Yanıtları ya da mesajları da silinir. Bu işlem geri alınamaz.',
+      confirmLabel: 'Kalıcı olarak kaldır',
+    },
+  },
+  errors: {
+    post_not_found: 'Bu gönderi silinmiş ya da gizlenmiş.',
+    mentor_not_found: 'Bu ebeveyn artık soru almıyor. Tüm gruba sorabilirsiniz.',
+    not_experienced: 'Çocuğunuz bu dönemi geçince deneyiminizi paylaşabilirsiniz.',
+    not_moderator: 'Bunu yalnızca moderatörler yapabilir.',
+  },
+};

@@ -7,7 +7,8 @@ export const KEYWORDS: Record<KeywordType, Partial<Localized>> = {
   neutral: {
     tr: `ve, ile, veya, ya da, da, de, mi, mu, miyim, miyiz, bir, biraz, az, yarım, için, acaba, ne zaman,
       bebek, bebeğim, kızım, oğlum, çocuk, çocuğum, aylık, yaş, uygun, olur, güvenli, yer, yiyebilir,
-      içebilir, verilir, verilebilir, verebilir, versem, yedirebilir, püre, ezme, ezilmiş, lapa, rende,
+      içebilir, verilir, verilirmi, verilebilir, verebilir, verebilirmiyim, versem,
+      yedirebilir, püre, ezme, ezilmiş, lapa, rende,
       rendelenmiş, haşlama, haşlanmış, pişmiş, iyi, katı, buhar, buğulama, fırın, fırınlanmış, ızgara,
       doğranmış, dilim, soyulmuş, öğütülmüş, çekilmiş, taze, olgun, sade, organik, pastörize, ılık,
       ev, ev yapımı, tam yağlı, adet, gram, ml, kaşık, çay kaşığı, tatlı kaşığı, yemek kaşığı,

@@ -31,6 +31,8 @@ export const DAIRY_AND_EGGS: FoodEntry[] = [
     aliases: {
       tr: [
         'yumurta sarısı',
+        'yumurtanın sarısı',
+        'yumurtanın beyazı',
         'yumurta beyazı',
         'yumurta akı',
         'bıldırcın yumurtası',

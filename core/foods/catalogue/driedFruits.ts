@@ -31,6 +31,16 @@ export const DRIED_FRUITS: FoodEntry[] = [
     },
   },
   {
+    code: 'dried-fig',
+    name: { tr: 'Kuru incir', en: 'Dried fig' },
+    rules: ['choking'],
+    contains: ['fig'],
+    serving: {
+      tr: 'Sapını alın, suda yumuşatıp püre yapın.',
+      en: 'Remove the stalk, soak until soft and purée.',
+    },
+  },
+  {
     code: 'date',
     name: { tr: 'Hurma', en: 'Dates' },
     aliases: { en: ['medjool date', 'date paste'] },

@@ -13,7 +13,7 @@ export const DRINKS: FoodEntry[] = [
   {
     code: 'juice',
     name: { tr: 'Meyve suyu', en: 'Fruit juice' },
-    aliases: { tr: ['suyu', 'komposto', 'hoşaf'], en: ['juice', 'smoothie'] },
+    aliases: { tr: ['suyu', 'komposto', 'hoşaf'], en: ['juice', 'smoothie', 'coconut water'] },
     rules: ['juice'],
     serving: {
       tr: 'Pastörize ve şekersiz olanı öğünde, bardakla verin; meyvenin kendisi daha iyidir.',

@@ -83,6 +83,17 @@ export const SEASONINGS: FoodEntry[] = [
     serving: { tr: 'Suda bekletin, çekirdeğini çıkarıp doğrayın.', en: 'Soak, stone and chop.' },
   },
   {
+    code: 'unsalted-olive',
+    name: { tr: 'Tuzsuz zeytin', en: 'Salt-free olives' },
+    aliases: { en: ['unsalted olive'] },
+    rules: ['choking'],
+    contains: ['olive'],
+    serving: {
+      tr: 'Çekirdeğini çıkarıp ezin ya da ince doğrayın.',
+      en: 'Remove the stone, then mash or chop finely.',
+    },
+  },
+  {
     code: 'pickle',
     name: { tr: 'Turşu', en: 'Pickles' },
     aliases: { en: ['pickle', 'pickled', 'gherkin'] },

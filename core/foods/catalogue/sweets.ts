@@ -111,6 +111,16 @@ export const SWEETS: FoodEntry[] = [
     },
   },
   {
+    code: 'sugar-free-pudding',
+    name: { tr: 'Şekersiz muhallebi', en: 'Sugar-free milk pudding' },
+    aliases: { tr: ['şekersiz sütlaç'], en: ['unsweetened rice pudding'] },
+    contains: ['milk-pudding'],
+    serving: {
+      tr: 'Evde yalnızca meyveyle tatlandırın; şeker, bal ya da tatlandırıcı eklemeyin.',
+      en: 'Make it at home with fruit alone; add no sugar, honey or sweetener.',
+    },
+  },
+  {
     code: 'helva',
     name: { tr: 'Helva', en: 'Halva' },
     aliases: { tr: ['tahin helvası', 'irmik helvası'] },

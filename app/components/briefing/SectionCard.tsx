@@ -1,7 +1,9 @@
 import type { BriefingSection } from '@aydede/core/briefing';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, IconDisc, Text, type IconName } from '@/components/ui';
+import { AnswerLine } from '@/components/guidance/AnswerLine';
+import { Card, IconDisc, Text, TextLink, type IconName } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 
 const SECTION_ICONS: Record<BriefingSection['type'], { name: IconName; color?: string }> = {
@@ -19,6 +21,7 @@ export function SectionCard({
   section: BriefingSection;
 }) {
   const { t } = useTranslation('briefing');
+  const navigation = useNavigation();
   return (
     <Card testID={`briefing-${type}`} className="gap-2">
       <View className="flex-row items-center gap-3">
@@ -36,13 +39,11 @@ export function SectionCard({
         <Text key={paragraph}>{paragraph}</Text>
       ))}
       {evidence.map((text) => (
-        <View key={text} className="flex-row gap-2">
-          <Icon name="analytics-outline" size={18} color={COLORS.muted} />
-          <Text variant="caption" className="flex-1">
-            {text}
-          </Text>
-        </View>
+        <AnswerLine key={text} type="evidence" text={text} />
       ))}
+      {type === 'milestone' && (
+        <TextLink label={t('openMilestones')} onPress={() => navigation.navigate('Milestones')} />
+      )}
     </Card>
   );
 }

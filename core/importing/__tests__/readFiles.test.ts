@@ -101,7 +101,10 @@ it('reads quoted cells that cross chunk boundaries', async () => {
 
 it('accounts for every row, whatever one of its cells holds', async () => {
   const baseCells = ['Feed', '2026-03-14 13:00', '', '', 'Formula', 'Bottle', '4oz', ''];
-  const cellArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d.,e: /-]*$/));
+  const cellArbitrary = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.stringMatching(/^[\d.,e: /-]*$/),
+  );
   const property = fc.asyncProperty(fc.nat(7), cellArbitrary, async (index, cell) => {
     const row = baseCells.with(index, `"${cell.replaceAll('"', '""')}"`).join(',');
     const answers = { volumeUnit: 'ml', dateOrder: 'day-first' };

@@ -8,7 +8,9 @@ import { chooseFiles, openImportFromSettings } from './importActions';
 const [{ strings }] = SCREEN_VARIANTS;
 
 /** Five days in which the first sleep of each night starts at 22:30. */
-const EXPORT_FILE = createFile(generateHuckleberryExport({ rowCount: 80, endMs: getTimeMs('00:00') }));
+const EXPORT_FILE = createFile(
+  generateHuckleberryExport({ rowCount: 80, endMs: getTimeMs('00:00') }),
+);
 
 async function previewExport(page) {
   await chooseFiles(page, 'Choose files', [EXPORT_FILE]);
@@ -24,7 +26,10 @@ async function importFromSettings(page) {
 
 test('an import reaches Trends and the co-carer', async ({ openPhone, server }) => {
   const { owner, carer } = await server.createFamily();
-  const [ownerPage, carerPage] = [await openPhone({ user: owner }), await openPhone({ user: carer })];
+  const [ownerPage, carerPage] = [
+    await openPhone({ user: owner }),
+    await openPhone({ user: carer }),
+  ];
   await tapTab(carerPage, 'Trends');
   await importFromSettings(ownerPage);
   await tapButton(ownerPage, 'See Trends');

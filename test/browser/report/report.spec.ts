@@ -69,14 +69,20 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
     await expectTwoPages(reportPage, `${language}-full.pdf`);
     const { sleep, omitted } = strings.report;
     const body = reportPage.locator('body');
-    await expect(body).toContainText(sleep.truncated.replace('{{shown}}', 31).replace('{{total}}', 90));
+    await expect(body).toContainText(
+      sleep.truncated.replace('{{shown}}', 31).replace('{{total}}', 90),
+    );
     await expect(body).toContainText(new RegExp(omitted.replace('{{count}}', '\\d+')));
   });
 }
 
 test("the parent's text stays text", async ({ openPhone, server }) => {
   const text = '<img src=x> & "$t(title)" {{date}}';
-  const user = await createFamilyWithRecords(server, { ...TYPICAL_RECORD, name: text, suffix: text });
+  const user = await createFamilyWithRecords(server, {
+    ...TYPICAL_RECORD,
+    name: text,
+    suffix: text,
+  });
   const page = await openPhone({ user });
   await openReportScreen(page, english);
   const reportPage = await createReport(page, english, text);

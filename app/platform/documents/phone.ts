@@ -8,7 +8,7 @@ const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 async function pickFiles(): Promise<PickedFile[]> {
   // No type filter: providers label CSV files with many MIME types, and the reader checks content.
-  const { assets } = await getDocumentAsync({ multiple: true });
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
   return (assets ?? []).map(({ name, uri }) => {
     const file = new File(uri);
     return {

@@ -3,22 +3,23 @@ import type { ChildIdentity } from './types';
 import { toNameKey } from './values/keywords';
 
 /**
- * Returns the baby that `child` certainly is, or undefined if the user has to choose. `childCount`
- * is the number of children in the import.
+ * Returns the baby that `child` certainly is, or undefined if the user has to choose. `children`
+ * are all the children of the import, including `child`.
  */
 export function findMatchingBaby(
-  { sourceId, profile }: ChildIdentity,
+  child: ChildIdentity,
+  children: readonly ChildIdentity[],
   babies: readonly Baby[],
-  childCount: number,
 ): Baby | undefined {
-  const { name, birthDate } = profile;
-  const exportedBaby = babies.find(({ id }) => id === sourceId);
+  const exportedBaby = babies.find(({ id }) => id === child.sourceId);
   if (exportedBaby) return exportedBaby;
-  if (!name && childCount > 1) return undefined;
-  const candidates = babies.filter(
-    (baby) =>
-      (!name || toNameKey(name) === toNameKey(baby.name)) &&
-      (!birthDate || birthDate === baby.birthDate),
-  );
-  return candidates.length === 1 ? candidates[0] : undefined;
+
+  const { name, birthDate } = child.profile;
+  const fitsChild = (profile: ChildIdentity['profile']) =>
+    (!name || toNameKey(name) === toNameKey(profile.name)) &&
+    (!birthDate || birthDate === profile.birthDate);
+  // Children that the files do not tell apart must not end up in one baby's log unasked.
+  const isDistinct = children.filter(({ profile }) => fitsChild(profile)).length === 1;
+  const candidates = babies.filter(fitsChild);
+  return isDistinct && candidates.length === 1 ? candidates[0] : undefined;
 }

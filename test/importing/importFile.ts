@@ -8,7 +8,7 @@ export const ignoreProgress = () => {};
 export async function importFile(store, file, getBaby) {
   const { children, skippedRows } = await readRecords(file);
   const assignments = await Promise.all(
-    children.map(async (child) => ({ child, baby: await getBaby(child) })),
+    children.map(async (child) => ({ child, baby: await getBaby(child, children) })),
   );
   const planned = await planImport(store, assignments, ignoreProgress);
   const babyChanges = planned.map(({ baby, plan }) => ({

@@ -1,11 +1,11 @@
 import { findMatchingBaby } from '@aydede/core/importing';
 import { describe, expect, it } from 'vitest';
+import { syncBaby } from '@/data/sync/syncBaby';
 import { createFile } from '../../core/importing/__tests__/support';
 import { getSuccessBody } from '../support/apiClient';
 import { setUpTestServer } from '../support/serverFixture';
 import { createDevice } from '../sync/device';
 import { importFile } from './importFile';
-import { syncBaby } from '@/data/sync/syncBaby';
 
 const server = await setUpTestServer();
 
@@ -46,7 +46,8 @@ async function importIntoAccount(user, file) {
   const result = await importFile(
     store,
     file,
-    (child) => findMatchingBaby(child, babies, 2) ?? server.createBaby(user, child.profile),
+    (child, children) =>
+      findMatchingBaby(child, children, babies) ?? server.createBaby(user, child.profile),
   );
   await syncBabies();
   return result;

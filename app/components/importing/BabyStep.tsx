@@ -7,6 +7,7 @@ import { createId } from '@/data/ids';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';
 import type { BabyPrompt } from '@/hooks/importing/importSteps';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useBabies } from '@/stores/babies';
 
 function NewBabyForm({ child, onChoose }: Omit<BabyPrompt, 'babies'>) {
   const { t } = useTranslation('importing');
@@ -23,8 +24,10 @@ function NewBabyForm({ child, onChoose }: Omit<BabyPrompt, 'babies'>) {
 
 export function BabyStep({ child, babies, onChoose }: BabyPrompt) {
   const { t } = useTranslation('importing');
-  const [isAdding, setIsAdding] = useState(babies.length === 0);
-  const { name } = child.profile;
+  const { name, birthDate } = child.profile;
+  const isBirthDateKnown = useBabies().some((baby) => baby.birthDate === birthDate);
+  const isLikelyNew = babies.length === 0 || (birthDate !== undefined && !isBirthDateKnown);
+  const [isAdding, setIsAdding] = useState(isLikelyNew);
   const message = t(name ? 'baby.named' : 'baby.unnamed', {
     name,
     count: child.entries.length,

@@ -93,7 +93,7 @@ export function useImportFlow() {
 
     const assignments: Assignment[] = [];
     for (const child of children) {
-      const baby = findMatchingBaby(child, babies, children.length);
+      const baby = findMatchingBaby(child, children, babies);
       assignments.push({ child, baby: baby ?? (await askForBaby(child, assignments)) });
     }
     await showPreview(contents, assignments);

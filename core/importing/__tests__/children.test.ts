@@ -49,6 +49,11 @@ describe('findMatchingBaby', () => {
     ['another name', { profile: { name: 'Ada' } }, [ipek], undefined],
     ['another birth date', { profile: { name: 'Can', birthDate: '2023-01-01' } }, [can], undefined],
   ])('handles %s', (_, child, babies, expectedBaby) => {
-    expect(findMatchingBaby(child, babies, 1)).toBe(expectedBaby);
+    expect(findMatchingBaby(child, [child], babies)).toBe(expectedBaby);
+  });
+
+  it('matches neither of two children with the same name', () => {
+    const children = ['1', '2'].map((sourceId) => ({ sourceId, profile: { name: 'Can' } }));
+    expect(findMatchingBaby(children[0], children, [can])).toBeUndefined();
   });
 });

@@ -24,14 +24,27 @@ const MAX_ROW_LINE_COUNT = 4;
 const NARROW_CHARACTER_PATTERN = /[a-ln-vx-zçğıöşü0-9 .,:;?!()'’·–-]/g;
 const NARROW_CHARACTER_EM = 0.55;
 const WIDE_CHARACTER_EM = 1.05;
+const SPACE_EM = 0.3;
 
 function estimateWidthEm(text: string): number {
   const narrowCount = text.match(NARROW_CHARACTER_PATTERN)?.length ?? 0;
   return narrowCount * NARROW_CHARACTER_EM + (text.length - narrowCount) * WIDE_CHARACTER_EM;
 }
 
+/** Wraps `text` at spaces; a word wider than a line is broken across lines. */
 export function estimateLineCount(text: string, lineWidthEm: number): number {
-  return Math.max(1, Math.ceil(estimateWidthEm(text) / lineWidthEm));
+  let lineCount = 0;
+  let freeWidthEm = 0;
+  for (const word of text.split(/[ \n]+/)) {
+    const wordWidthEm = estimateWidthEm(word) + SPACE_EM;
+    if (wordWidthEm > freeWidthEm) {
+      const addedLineCount = Math.ceil(wordWidthEm / lineWidthEm);
+      lineCount += addedLineCount;
+      freeWidthEm = addedLineCount * lineWidthEm;
+    }
+    freeWidthEm -= wordWidthEm;
+  }
+  return lineCount;
 }
 
 /**

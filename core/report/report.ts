@@ -33,6 +33,8 @@ interface ReportInput {
   baby: BabyProfile;
   request: ReportRequest;
   records: ReportRecords;
+  /** False if `records` may lack what other devices have logged. */
+  isSynced: boolean;
   language: Language;
   nowMs: number;
 }
@@ -58,7 +60,7 @@ function summarizeVaccines(input: VaccineScheduleInput) {
 }
 
 /** Computes what the report shows. Each list starts with the items that matter most. */
-export function buildReport({ baby, request, records, language, nowMs }: ReportInput) {
+export function buildReport({ baby, request, records, isSynced, language, nowMs }: ReportInput) {
   const { birthDate, timeZone } = baby;
   const today = getLocalDate(nowMs, timeZone);
   const firstDate = request.firstDate > birthDate ? request.firstDate : birthDate;
@@ -72,6 +74,7 @@ export function buildReport({ baby, request, records, language, nowMs }: ReportI
     baby,
     today,
     period,
+    isSynced,
     growth: GROWTH_INDICATORS.map((indicator) => ({
       indicator,
       points: listGrowthPoints(baby, records.measurement, indicator),

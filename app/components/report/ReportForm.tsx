@@ -24,7 +24,7 @@ interface ReportFormProps {
 
 export function ReportForm({ baby, savedQuestions, onQuestionsChange }: ReportFormProps) {
   const { t } = useTranslation('report');
-  const { reader } = useAccount();
+  const account = useAccount();
   const today = useToday(baby.timeZone);
   const form = useSchemaForm(() => createReportFormSchema(baby.birthDate, today), {
     ...getRecentPeriod(today, DEFAULT_PERIOD_DAY_COUNT),
@@ -32,7 +32,7 @@ export function ReportForm({ baby, savedQuestions, onQuestionsChange }: ReportFo
   });
 
   async function shareReport(request: ReportRequest) {
-    const report = await loadReport(reader, baby, request, getLanguage());
+    const report = await loadReport(account, baby, request, getLanguage());
     await getServices().sharePdf(renderReport(report), getReportFileName(report));
   }
 

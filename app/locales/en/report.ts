@@ -14,6 +14,7 @@ export const report = {
   },
   header: { born: 'Born {{date}}', dueDate: 'Due date {{date}}' },
   footer: "Made with Aydede on {{date}} from the family's own records. Not a medical record.",
+  notSynced: 'This phone was not in sync, so records made on other phones may be missing.',
   none: 'None recorded.',
   omitted: '{{count}} more not shown; see the app.',
   questions: "The family's questions",

@@ -17,6 +17,7 @@ export const report: typeof english = {
   header: { born: 'Doğum: {{date}}', dueDate: 'Beklenen doğum: {{date}}' },
   footer:
     'Ailenin kendi kayıtlarından {{date}} tarihinde Aydede ile hazırlandı. Tıbbi belge değildir.',
+  notSynced: 'Bu telefon eşitlenemediği için başka telefonlardan girilen kayıtlar eksik olabilir.',
   none: 'Kayıt yok.',
   omitted: '{{count}} kayıt daha var; uygulamada görülebilir.',
   questions: 'Ailenin soruları',

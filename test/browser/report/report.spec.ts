@@ -1,5 +1,12 @@
 import { join } from 'node:path';
-import { getInput, getText, tapButton, tapOption, tapTab } from '../support/actions';
+import {
+  getInput,
+  getText,
+  getTimelineRows,
+  tapButton,
+  tapOption,
+  tapTab,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { auditScreen, SCREEN_VARIANTS } from '../support/screenAudit';
 import { createFamilyWithRecords } from './reportFixtures';
@@ -12,6 +19,10 @@ const FULL_RECORD = {
   listLength: 60,
   suffix: ' UZUN BİR AÇIKLAMA ve WWWMMM gibi geniş harfler',
 };
+
+function waitForRunningSleep(page, { care }) {
+  return getTimelineRows(page).filter({ hasText: care.running }).waitFor();
+}
 
 async function openReportScreen(page, { common, report }) {
   await tapTab(page, common.tabs.Health);
@@ -46,6 +57,7 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
   }) => {
     const user = await createFamilyWithRecords(server, TYPICAL_RECORD);
     const page = await openPhone({ user, language, width });
+    await waitForRunningSleep(page, strings);
     await openReportScreen(page, strings);
     await getInput(page, strings.report.form.questions).waitFor();
     await auditScreen(page, 'report');
@@ -63,6 +75,7 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
   }) => {
     const user = await createFamilyWithRecords(server, FULL_RECORD);
     const page = await openPhone({ user, language, width });
+    await waitForRunningSleep(page, strings);
     await openReportScreen(page, strings);
     await tapOption(page, /^90/);
     const reportPage = await createReport(page, strings, `${'W'.repeat(65)}\n`.repeat(12));
@@ -84,17 +97,32 @@ test("the parent's text stays text", async ({ openPhone, server }) => {
     suffix: text,
   });
   const page = await openPhone({ user });
+  await waitForRunningSleep(page, english);
   await openReportScreen(page, english);
   const reportPage = await createReport(page, english, text);
   await expect(reportPage.locator('li, h1')).toHaveText([text, text, text]);
   await expect(reportPage.locator('img')).toHaveCount(0);
 });
 
-test('a baby without records gets a report offline', async ({ openPhone, server }) => {
+test('the report includes a record that was still syncing', async ({ openPhone, server }) => {
+  const { owner, carer, baby } = await server.createFamily();
+  const page = await openPhone({ user: owner });
+  await openReportScreen(page, english);
+  await page.route('**/sync', async (route) => {
+    await page.locator('[aria-busy="true"], #print-frame').first().waitFor({ state: 'attached' });
+    await route.continue();
+  });
+  await server.seedRecords(carer, baby, 'allergy', [{ substance: 'Egg', severity: 'severe' }]);
+  const reportPage = await createReport(page, english, '');
+  await expect(reportPage.locator('body')).toContainText('Egg');
+});
+
+test('a report made offline says that records may be missing', async ({ openPhone, server }) => {
   const page = await openPhone({ user: (await server.createFamily()).owner });
   await openReportScreen(page, english);
   await page.context().setOffline(true);
   const reportPage = await createReport(page, english, '');
+  await expect(reportPage.locator('body')).toContainText(english.report.notSynced);
   await expect(reportPage.locator('body')).not.toContainText(/undefined|NaN/);
   await expectTwoPages(reportPage, 'en-empty.pdf');
 });

@@ -7,7 +7,10 @@ import { getInstant } from '../support/actions';
 
 const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
 
-/** Creates a family with `listLength` allergies, medicines, temperatures and milestones. */
+/**
+ * Creates a family with `listLength` allergies, medicines, temperatures and milestones. The last
+ * record is a running sleep, so a phone that shows it has synced everything.
+ */
 export async function createFamilyWithRecords(server, { ageDays, listLength, name, suffix = '' }) {
   const nowMs = Date.now();
   const today = getInstant('12:00').slice(0, 10);
@@ -52,5 +55,7 @@ export async function createFamilyWithRecords(server, { ageDays, listLength, nam
   for (const [kind, records] of Object.entries(recordsByKind)) {
     await server.seedRecords(owner, baby, kind, records);
   }
+  const runningSleep = { type: 'sleep_nap', startAt: toInstant(nowMs) };
+  await server.seedRecords(owner, baby, 'careEvent', [runningSleep]);
   return owner;
 }

@@ -40,6 +40,7 @@ export function renderReport(report: Report): string {
       html`<article class="page">
         ${renderHeader(report)}
         <main>${content}</main>
+        ${report.isSynced ? '' : html`<b>${t('notSynced')}</b>`}
         <footer class="row">
           <span>${t('footer', { date: formatDate(report.today) })}</span>
           <span class="value">${index + 1} / ${pageContents.length}</span>

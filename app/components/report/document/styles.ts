@@ -7,7 +7,7 @@ export const COLUMN_GAP = 24;
 export const FONT_SIZE = 12;
 const LINE_HEIGHT = 18;
 /** The lines of text that fit between a page's header and its footer. */
-export const PAGE_LINE_COUNT = 52;
+export const PAGE_LINE_COUNT = 51;
 
 /** The page is slightly shorter than A4, so that rounding cannot add a blank page. */
 export const STYLES = html`<style>

@@ -7,7 +7,7 @@ import { createReplyBase, formatUrgentAdvice, type Inquiry } from './inquiry';
 import { createClarifyingMessage, MESSAGES } from './messages';
 import { listLikelyCauses, listSupportedCauses } from './rankTopics';
 import { answerRecordQuestion } from './records/recordQuestions';
-import { isLogTooThin, listUrgentCauses, toCause } from './topicAnswers';
+import { isLogTooThin, listUrgentCauses, toCause, toCauses } from './topicAnswers';
 
 interface Answer {
   blocks: AnswerBlock[];
@@ -40,15 +40,9 @@ function answerFromTopic(topic: Topic, inquiry: Inquiry): Answer {
   const { context, facts } = inquiry;
   const { language } = context;
   const cause = toCause(topic, inquiry);
-  const supportedCauses = listSupportedCauses(topic, context, facts)
-    .slice(0, 1)
-    .map((supported) => toCause(supported, inquiry))
-    .map((supported) => ({
-      ...supported,
-      evidence: supported.evidence.filter((text) => !cause.evidence.includes(text)),
-    }));
+  const explainedTopics = [topic, ...listSupportedCauses(topic, context, facts).slice(0, 1)];
   const blocks: AnswerBlock[] = [
-    ...[cause, ...supportedCauses].flatMap(listExplanationBlocks),
+    ...toCauses(explainedTopics, inquiry).flatMap(listExplanationBlocks),
     ...listTipBlocks(cause, language),
     ...listDoctorBlocks(cause, language),
     ...createBlocks('footnote', isLogTooThin(topic, inquiry) ? [MESSAGES.thinLog[language]] : []),
@@ -64,7 +58,7 @@ function answerFollowUp(inquiry: Inquiry): Answer | null {
     return { blocks: createBlocks('paragraph', [MESSAGES[followUp][language]]), topics: [] };
   }
   const topics = findTopics(inquiry.previousTurn?.topicIds ?? []);
-  const [cause, ...otherCauses] = topics.map((topic) => toCause(topic, inquiry));
+  const [cause, ...otherCauses] = toCauses(topics, inquiry);
   if (!followUp || !cause) return null;
   const blocksByFollowUp = {
     tips: [

@@ -2,7 +2,7 @@ import type { ExplainerReply } from '../guidance';
 import { createReplyBase, formatUrgentAdvice, type Inquiry } from './inquiry';
 import { createClarifyingMessage, MESSAGES } from './messages';
 import { listLikelyCauses } from './rankTopics';
-import { isLogTooThin, listUrgentCauses, toCause } from './topicAnswers';
+import { isLogTooThin, listUrgentCauses, toCauses } from './topicAnswers';
 
 export function composeExplainerReply(inquiry: Inquiry): ExplainerReply {
   const { redFlag, topics, context, facts } = inquiry;
@@ -19,7 +19,7 @@ export function composeExplainerReply(inquiry: Inquiry): ExplainerReply {
     return { ...base, causes: [], message: createClarifyingMessage(inquiry.message, language) };
   return {
     ...base,
-    causes: listLikelyCauses(topics, context, facts).map((topic) => toCause(topic, inquiry)),
+    causes: toCauses(listLikelyCauses(topics, context, facts), inquiry),
     message: isLogTooThin(topics[0], inquiry) ? MESSAGES.thinLog[language] : null,
   };
 }

@@ -3,15 +3,23 @@ import { detectLanguage } from '../knowledge';
 import type { Localized } from '../text';
 import type { Inquiry } from './inquiry';
 
-const CHILD =
-  '(?:she|he|they|babies|(?:my|a|the) (?:baby|son|daughter|toddler|\\d+ \\w+ old)|\\w+)';
+const CHILD = '(?:(?:my|a|the) (?:baby|son|daughter|toddler|\\d+ \\w+ old)|\\w+)';
 
 /** Each pattern captures the dish in one sentence of a normalized message. */
 const FOOD_QUESTION_PATTERNS = [
   new RegExp(`\\bcan (?!i |we )${CHILD} (?:eat|have|drink|try) (.+?)(?: yet| now| already)?$`),
   /\b(?:can (?:i|we)|(?:ok|okay|safe) to) (?:give|feed|offer|introduce) (?:him |her |(?:my|the) (?:baby|son|daughter) )?(.+?)(?: yet| now| to .+)?$/,
   /^(?:is|are) (?!it )(.+) (?:ok|okay|safe|suitable)\b/,
-  /^(?:(?:\d+ aylik|bebe\w+|kizim\w*|oglum\w*|cocu\w+|ona|artik) )*(.+?) (?:ne zaman )?(?:yiyebilir|icebilir|verebilir|verilir|verilebilir|yedirebilir|icirebilir|versem|yedirsem)/,
+  /^(?:(?:\d+ aylik|bebe\w+|kizim\w*|oglum\w*|cocu\w+|ona|artik) )*(.+?) (?:ne zaman )?(?:(?:yiye|ice)bilir(?! miyim)|verebilir|verilir|verilebilir|yedirebilir|icirebilir|versem|yedirsem)/,
+];
+
+/** Questions that name a food but do not ask whether it suits the child. */
+const OTHER_TOPIC_IDS = [
+  'breastfeeding-diet',
+  'medicines',
+  'vitamins',
+  'pumping-storage',
+  'formula-preparation',
 ];
 
 const VERDICT_TEXTS: Record<Verdict, Localized> = {
@@ -28,17 +36,21 @@ function findDish(message: string): string | undefined {
 }
 
 /** Answers "can she eat…?" with the food check; null for any other question. */
-export function answerFoodQuestion({ message, context }: Inquiry): string[] | null {
+export function answerFoodQuestion({ text, message, context, topics }: Inquiry): string[] | null {
   const { baby, today, records, language } = context;
   const dish = findDish(message);
-  const namesGuideFood =
-    dish &&
-    findFoodsInText(dish, detectLanguage(message, language)).some(({ category }) => category);
-  if (!namesGuideFood) return null;
+  if (!dish || OTHER_TOPIC_IDS.includes(topics[0]?.id ?? '')) return null;
+  const listFoodNames = (source: string) =>
+    findFoodsInText(source, detectLanguage(message, language)).flatMap(({ category, name }) =>
+      category ? name[language] : [],
+    );
+  if (listFoodNames(dish).length === 0) return null;
+  // A food outside the captured dish counts too, as in "Can she have yogurt? With honey."
+  const checkedText = [dish, ...listFoodNames(text)].join(', ');
   const profile = createFoodProfile(baby, today, {
     allergies: records.allergy,
     trials: records.foodTrial,
   });
-  const { verdict, reason } = checkFood(dish, profile, language);
+  const { verdict, reason } = checkFood(checkedText, profile, language);
   return [VERDICT_TEXTS[verdict][language], ...reason.split('\n')];
 }

@@ -1,5 +1,5 @@
 import type { AssistantReply, ReplyBase } from '../guidance';
-import type { Topic } from '../knowledge';
+import { findTopicByTitle, type Topic } from '../knowledge';
 import {
   createLogContext,
   listLogFacts,
@@ -47,12 +47,16 @@ function assessLoggedTemperature({ records, nowMs, ageDays }: LogContext): RedFl
   return isRelevant ? assessTemperature(reading.celsius, ageDays) : null;
 }
 
-/** Finds the flags that need both messages, such as a fall followed by "now she has vomited". */
-function findCombinedRedFlags(previousText: string, text: string, ageDays: number): RedFlag[] {
-  const previousCodes = findRedFlags(previousText, ageDays).map(({ code }) => code);
-  return findRedFlags(`${previousText}. ${text}`, ageDays).filter(
-    ({ code }) => !previousCodes.includes(code),
-  );
+function findConversationRedFlags(
+  text: string,
+  previousTurn: PreviousTurn,
+  ageDays: number,
+): RedFlag[] {
+  // Read together, so that a fall and then "now she has vomited" is flagged, and so that the
+  // message after an urgent one never gets a calmer answer.
+  const redFlags = findRedFlags(`${previousTurn.text}. ${text}`, ageDays);
+  const inheritsFlag = isContinuation(normalizeMessage(text));
+  return inheritsFlag && previousTurn.redFlag ? [...redFlags, previousTurn.redFlag] : redFlags;
 }
 
 export function analyzeQuestion(
@@ -64,15 +68,20 @@ export function analyzeQuestion(
   const context = createLogContext(log, language);
   const facts = listLogFacts(context);
   const message = normalizeMessage(text);
-  let topics = rankTopics(text, context, facts);
-  const redFlags = [...findRedFlags(text, context.ageDays), assessLoggedTemperature(context)];
-  if (previousTurn) {
-    redFlags.push(...findCombinedRedFlags(previousTurn.text, text, context.ageDays));
-    // "Can it wait until morning?" must not get a calmer answer than the message before it.
-    if (isContinuation(message) || topics.length === 0) redFlags.push(previousTurn.redFlag);
-    if (isContinuation(message) && topics.length === 0)
-      topics = rankTopics(`${previousTurn.text} ${text}`, context, facts);
+  // A suggestion is a topic's title, which names symptoms without reporting them.
+  const suggestedTopic = findTopicByTitle(text);
+  if (suggestedTopic && previousTurn?.topicIds.includes(suggestedTopic.id)) {
+    return { text, message, context, facts, redFlag: null, topics: [suggestedTopic] };
   }
+  let topics = rankTopics(text, context, facts);
+  if (previousTurn && topics.length === 0 && isContinuation(message)) {
+    topics = rankTopics(`${previousTurn.text} ${text}`, context, facts);
+  }
+  const redFlags = [
+    ...findRedFlags(text, context.ageDays),
+    ...(previousTurn ? findConversationRedFlags(text, previousTurn, context.ageDays) : []),
+    assessLoggedTemperature(context),
+  ];
   const [redFlag = null] = rankRedFlags(redFlags.filter((flag) => flag !== null));
   return { text, message, context, facts, redFlag, topics, previousTurn };
 }

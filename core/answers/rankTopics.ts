@@ -1,13 +1,5 @@
-import {
-  findTopics,
-  isTopicForAge,
-  searchTopics,
-  TOPICS,
-  type Topic,
-  type TopicMatch,
-} from '../knowledge';
+import { findTopics, isTopicForAge, searchTopics, type Topic, type TopicMatch } from '../knowledge';
 import type { LogContext, LogFact } from '../logFacts';
-import { LANGUAGES } from '../text';
 
 /** Below this score the words match only by accident, and the engine says that it does not know. */
 const MIN_SCORE = 3.5;
@@ -41,9 +33,6 @@ export function rankTopics(
   { language, correctedAgeMonths }: LogContext,
   facts: readonly LogFact[],
 ): Topic[] {
-  // The assistant's suggestions are titles, and each must open its own topic.
-  const namedTopic = TOPICS.find((topic) => LANGUAGES.some((code) => topic[code].title === text));
-  if (namedTopic) return [namedTopic];
   const weighMatch = ({ topic, score }: TopicMatch) => {
     const boost = listSignalFacts(topic, facts).length > 0 ? SIGNAL_BOOST : 1;
     return { topic, score: score * boost * getAgeWeight(topic, correctedAgeMonths) };

@@ -44,6 +44,19 @@ export function toCause(
   };
 }
 
+/** Shows each fact once, under the first cause that it bears on. */
+export function toCauses(topics: readonly Topic[], inquiry: Inquiry): Cause[] {
+  return topics
+    .map((topic) => toCause(topic, inquiry))
+    .map((cause, index, causes) => {
+      const earlierEvidence = causes.slice(0, index).flatMap(({ evidence }) => evidence);
+      return {
+        ...cause,
+        evidence: cause.evidence.filter((text) => !earlierEvidence.includes(text)),
+      };
+    });
+}
+
 /** Keeps only the warning signs of each topic, since its explanation would be false comfort. */
 export function listUrgentCauses({ code, level }: RedFlag, inquiry: Inquiry): Cause[] {
   const allowedTopics = findTopics(RED_FLAG_TOPIC_IDS[code] ?? []);

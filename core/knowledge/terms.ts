@@ -67,6 +67,19 @@ function listPairTerms(tokens: Token[]): string[] {
   );
 }
 
+/** "Won't eat" and "yemiyor" become a concept of their own, distinct from eating. */
+function listNegatedConceptTerms(tokens: Token[], language: Language): string[] {
+  const negationOffsets = language === 'tr' ? [1, 2] : [-1];
+  return tokens.flatMap(({ concept }, index) => {
+    const isNegated = negationOffsets.some(
+      (offset) => tokens[index + offset]?.concept === NEGATION_CONCEPT,
+    );
+    return concept && isNegated && !MODIFIER_CONCEPTS.has(concept)
+      ? [`concept:not-${concept}`]
+      : [];
+  });
+}
+
 /**
  * Converts a normalized `message` to index terms, each prefixed with its `TermType`. Concepts and
  * pairs carry no language, so a Turkish question also benefits from the English phrasings.
@@ -79,6 +92,7 @@ export function extractTerms(message: string, language: Language): string[] {
       return [
         ...new Set([
           ...tokens.flatMap((token) => listTokenTerms(token, language)),
+          ...listNegatedConceptTerms(tokens, language),
           ...listPairTerms(tokens),
         ]),
       ];

@@ -83,6 +83,10 @@ export function findTopics(ids: readonly string[]): Topic[] {
   return ids.flatMap((id) => topicsById.get(id) ?? []);
 }
 
+export function findTopicByTitle(title: string): Topic | undefined {
+  return TOPICS.find(({ en, tr }) => en.title === title || tr.title === title);
+}
+
 export function isTopicForAge({ ageMonths: [min, max] }: Topic, ageMonths: number): boolean {
   return ageMonths >= min && ageMonths <= max;
 }

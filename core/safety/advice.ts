@@ -7,7 +7,7 @@ export const MEDICAL_NOTICE: Localized = {
   tr: 'Tıbbi tavsiye değildir. 3 aydan küçük bebekte ateş, nefes almada güçlük ya da sizi endişelendiren her durumda doktora başvurun.',
 };
 
-const LEVEL_TITLES: Record<UrgencyLevel, Localized> = {
+export const LEVEL_TITLES: Record<UrgencyLevel, Localized> = {
   call112: { en: 'Call 112 now', tr: 'Hemen 112’yi arayın' },
   emergency: { en: 'Go to an emergency department now', tr: 'Hemen acil servise gidin' },
   doctorToday: { en: 'See a doctor today', tr: 'Bugün bir doktora başvurun' },

@@ -3,8 +3,8 @@ import type { RedFlagCode } from './redFlag';
 
 export const ADVICE_TEXTS: Record<RedFlagCode, Localized> = {
   breathing: {
-    en: 'Keep your child upright and with you. Call 112 if breathing is a struggle or pauses, or the lips turn blue.',
-    tr: 'Çocuğunuzu dik tutun, yanından ayrılmayın. Nefes almakta zorlanıyorsa, nefesi duruyorsa ya da dudakları morarıyorsa 112’yi arayın.',
+    en: 'Breathing like this needs medical care. Keep your child upright and with you. A struggle to breathe, pauses or blue lips mean 112 at once.',
+    tr: 'Böyle nefes alan çocuk muayene edilmelidir. Dik tutun, yanından ayrılmayın. Nefeste zorlanma, durma ya da morarma hemen 112 demektir.',
   },
   choking: {
     en: 'If your child cannot cough or cry, put 112 on speaker. Give 5 back blows, then 5 chest thrusts (abdominal thrusts over age 1), and repeat. Never sweep the mouth blindly.',

@@ -1,7 +1,8 @@
-import { isAsserted, isMentioned, normalizeMessage } from '../phrases';
+import { isAsserted, normalizeMessage } from '../phrases';
 import { rankRedFlags, type RedFlag } from './redFlag';
 import { AIRWAY_RULES } from './rules/airway';
 import { assessCombinedSigns } from './rules/combinedSigns';
+import { COOCCURRENCE_RULES } from './rules/cooccurrence';
 import { DIGESTION_RULES } from './rules/digestion';
 import { HEAD_INJURY_RULES } from './rules/headInjury';
 import { ILLNESS_RULES } from './rules/illness';
@@ -25,6 +26,7 @@ const RULES = [
   ...NEUROLOGY_RULES,
   ...DIGESTION_RULES,
   ...ILLNESS_RULES,
+  ...COOCCURRENCE_RULES,
 ];
 
 function matchesRule(rule: RedFlagRule, message: string, ageDays: number | null): boolean {
@@ -33,7 +35,7 @@ function matchesRule(rule: RedFlagRule, message: string, ageDays: number | null)
     (ageDays === null || (ageDays >= minAgeDays && ageDays < maxAgeDays)) &&
     (rule.signs?.some((sign) => isAsserted(message, sign)) ?? true) &&
     context.every((pattern) => isAsserted(message, pattern)) &&
-    !(unless && isMentioned(message, unless))
+    !(unless && isAsserted(message, unless))
   );
 }
 

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { MessageBubble } from '@/components/chat/MessageBubble';
+import { UrgentSignsLink } from '@/components/safety/UrgentSignsLink';
 import { Chip, QueryFallback } from '@/components/ui';
 import { useGuidanceHistory } from '@/hooks/guidance/useGuidanceHistory';
 import { useBaby } from '@/stores/babies';
@@ -17,8 +18,13 @@ export function AssistantConversation({ onSuggestion }: { onSuggestion(text: str
   const scrollView = useRef<ScrollView>(null);
   const revealedId = useRef<string>(undefined);
   const latestExchange = history.data?.[0];
-  const suggestions =
-    latestExchange?.suggestions ?? STARTER_KEYS.map((key) => t(`assistant.starters.${key}`));
+  const hasOwnSuggestions =
+    latestExchange && (latestExchange.urgent || latestExchange.topicIds.length > 0);
+  const suggestions = hasOwnSuggestions
+    ? latestExchange.suggestions
+    : STARTER_KEYS.map((key) => t(`assistant.starters.${key}`)).filter(
+        (text) => text !== latestExchange?.text,
+      );
 
   // An answer can be taller than the screen, so the view scrolls to its start and not to the end.
   function revealExchange(id: string, { nativeEvent }: LayoutChangeEvent): void {
@@ -55,6 +61,7 @@ export function AssistantConversation({ onSuggestion }: { onSuggestion(text: str
           <QueryFallback query={history} />
         )}
       </View>
+      <UrgentSignsLink />
     </ScrollView>
   );
 }

@@ -9,6 +9,7 @@ import { ExplanationCard } from '@/components/guidance/ExplanationCard';
 import { MedicalNotice } from '@/components/safety/MedicalNotice';
 import { RedFlagCard } from '@/components/safety/RedFlagCard';
 import { UrgentCareBanner } from '@/components/safety/UrgentCareBanner';
+import { UrgentSignsLink } from '@/components/safety/UrgentSignsLink';
 import { Card, Field, Screen, SubmitButton, Text, TextField } from '@/components/ui';
 import { useGuidanceHistory } from '@/hooks/guidance/useGuidanceHistory';
 import { useQuestionForm } from '@/hooks/guidance/useQuestionForm';
@@ -68,6 +69,7 @@ export function ExplainerScreen() {
       </Card>
       {exchange && <ExplanationCard reply={exchange} />}
       <MedicalNotice />
+      <UrgentSignsLink />
       <ExplainerHistory shownId={exchange?.id} />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useQuota } from '@/hooks/account/useQuota';
 import { useBaby } from '@/stores/babies';
 
 export function GuideScreen() {
-  const { t } = useTranslation(['guidance', 'common', 'plans']);
+  const { t } = useTranslation(['guidance', 'common', 'plans', 'safety']);
   const navigation = useNavigation();
   const { name, sex } = useBaby();
   const { remaining, limit } = useQuota('explainer');
@@ -19,7 +19,7 @@ export function GuideScreen() {
       <LinkCard
         icon="bulb"
         title={t('explainer.name')}
-        subtitle={[t(`explainer.title.${sex}`), ...quotaText].join(' ')}
+        subtitle={[t(`explainer.title.${sex}`), ...quotaText].join('\n')}
         onPress={() => navigation.navigate('Explainer')}
       />
       <LinkCard
@@ -29,6 +29,12 @@ export function GuideScreen() {
         onPress={() => navigation.navigate('Assistant')}
       />
       <FoodLinks />
+      <LinkCard
+        icon="warning"
+        title={t('safety:signs.title')}
+        subtitle={t('safety:signs.subtitle')}
+        onPress={() => navigation.navigate('UrgentSigns')}
+      />
       <MedicalNotice />
     </Screen>
   );

@@ -86,7 +86,7 @@ const RECORD_QUESTIONS: RecordQuestion[] = [
   },
   {
     pattern:
-      compilePhrases(`how (much|long|many hours) (did|has|does|is) ~ (sleep*|slept), how (much|many hours of) sleep (did|has|is), how (is|was|has) ~ (sleep*|slept), sleep (total|summary|average), (average|total) sleep,
+      compilePhrases(`how (much|long|many hours) (did|has|does|is) ~ (sleep*|slept), how (much|many hours of) sleep (did|has|is s?he|is my), how (is|was|has) ~ (sleep*|slept), sleep (total|summary|average), (average|total) sleep,
       (kac saat|ne kadar) (uyudu|uyumus|uyuyor), uyku(su|lari) nasil*, (ortalama|toplam) uyku*`),
     describers: [describeSleepTotal],
   },

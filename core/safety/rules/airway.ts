@@ -1,9 +1,7 @@
 import { compilePhrasePair, compilePhrases } from '../../phrases';
 import type { RedFlagRule } from './rule';
-import { CANNOT, LETHARGY, NOT, POOR_FEEDING, VOMIT } from './sharedSigns';
+import { BREATH, CANNOT, LETHARGY, NOT, POOR_FEEDING, VOMIT } from './sharedSigns';
 
-const BREATH =
-  'breath, breaths, breathe, breathes, breathing, inhal(es|ing), exhal(es|ing), nefes*, solu(k|g|n|yor)*';
 const BLUE_OR_GRAY = `blue, bluish, blueish, purple, purplish, grey*, gray*, dusky, ashen, mor, mosmor,
   morar*, morlas*, morumsu, morluk, mavi*, gri, grimsi, griles*, kul (rengi*|gibi)`;
 const SWELLING = 'swell*, swollen, puff*, ballooned, sis, sis(ti|mis|iyor|li|me|kin)*';
@@ -103,8 +101,8 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       ),
       compilePhrasePair(
         'rib, ribs, ribcage, chest, breastbone, throat, neck, collarbone*, tummy, belly, stomach, skin, kaburga*, gogsu*, gogus kafes*, boynu*, bogazi*, karni*',
-        `(suck|pull|sink|cav|draw|tug|dip|dent)* (right |way |deeply )?(in|inward*), (goes|going) (right )?in, heaving, (show*|visible|see) ~ breath*,
-        (ice|iceri*|icine) ~ (cek|cok|gir|goc|bat)*, cokuyor, cekiliyor, cukurlas*`,
+        `(suck|pull|sink|cav|draw|tug|dip|dent|collaps)* (right |way |deeply )?(in|inward*), (goes|going) (right )?in, heaving, (show*|visible|see) ~ breath*,
+        (ice|iceri*|icine) ~ (cek|cok|gir|gid|goc|bat)*, cokuyor, cekiliyor, cukurlas*`,
       ),
       compilePhrasePair(
         'nostril*, burun delik*',
@@ -150,7 +148,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
         morardi*, morariyor, morarip, mosmor, (rengi|yuzu|cildi|teni) ~ (mor|gri|alacali|morar*|mermer*)`),
     ],
     unless:
-      compilePhrases(`lips ~ pink, pink lips, dudak* ~ pembe, (poo*|stool*|eyes|hands|feet) ~ (blue|bluish|grey|gray|purple),
+      compilePhrases(`lips ~ pink, purple in the face ~ (push|strain|poo)*, dusunce morar*, pink lips, dudak* ~ pembe, (poo*|stool*|eyes|hands|feet) ~ (blue|bluish|grey|gray|purple),
       (elleri|ayaklari|dizi|bacagi|parmagi|tirnagi|yeri|alni) ~ (morar*|mosmor)`),
   },
   {

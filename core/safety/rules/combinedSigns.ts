@@ -6,8 +6,17 @@ import { LETHARGY, NOT, POOR_FEEDING, RASH, VOMIT } from './sharedSigns';
 /** NICE's amber signs and their everyday descriptions. */
 const MAJOR_SIGNS = [
   LETHARGY,
-  compilePhrases(`pale, pasty, washed out, mottled, (funny|odd|strange|bad) colou?r, colou?r ~ (off|wrong|drained), clammy, (feels|is|body) (very |so |ice )?cold, ice cold, cold to,
-    solgun*, rengi ~ (soluk|soldu|kacti|atti|degisti|tuhaf|kotu), alacali, buz gibi, soguk ter*`),
+  compilePhrases(
+    'purple, purplish, blue, bluish, grey, gray, dusky, mor, mosmor, morar*, morumsu, mavimsi, gri, grimsi',
+  ),
+  compilePhrases(
+    'confused, disorient*, vacant, unaware, spaced out, not making sense, sacmal*, anlamsiz ~ (bak|konus)*, (saskin|donuk) bak*',
+  ),
+  compilePhrases(
+    '(went|gone|goes) (stiff|rigid), dropped to the (floor|ground), too weak, (hard|difficult) to (stir|rouse), only opens ~ eyes, kaskati, kulce*, gucsuz*, ancak gozunu, zar zor',
+  ),
+  compilePhrases(`pale, pasty, washed out, mottled, (funny|odd|strange|bad|horrible|awful|terrible|weird|off) colou?r, colou?r ~ (off|wrong|drained), clammy, (feels|is|body) (very |so |ice )?cold, ice cold, cold to, (hands|feet) ~ freezing ~ (blotchy|pale|skin), skin ~ (marbled|lacy), mermer*,
+    solgun*, rengi ~ (soluk|soldu|kacti|atti|degisti|tuhaf|kotu), alacali, buz gibi, (bebegim|vucudu|teni) ~ soguk, soguk ter*`),
   compilePhrases(`(cry|crying) ~ (different|strange|odd|weird|unusual), (strange|odd|weird|different|unusual) ~ cry, never (heard|seen) ~ like this, whimper*, moaning, screams when (i )?(touch|move|pick)*,
     aglama* ~ (farkli|garip|tuhaf|degisik), (farkli|garip|tuhaf|degisik) ~ agl*, hic boyle ~ (gormedim|aglamamisti|olmamisti), inliyor, dokununca ~ (ciglik|bagir)*`),
   compilePhrases(`breath* ~ (funny|weird*|strange*|odd*|different*|deep*|noisy|wrong), (funny|weird|strange|odd) breathing, heart ~ (racing|pounding),
@@ -20,6 +29,12 @@ const MAJOR_SIGNS = [
 ];
 
 const MINOR_SIGNS = [
+  compilePhrases('swollen, swelling, twice the size, sis, sis(ti|mis|lik)*'),
+  compilePhrases(
+    `(goes|went|gone|is) silent, ${NOT} making (a|any) (sound|noise), sesi (cikmiyor|kesil*), cok sessiz`,
+  ),
+  compilePhrases('in (pain|agony), inconsolabl*, aci icinde, dokundurtmuyor'),
+  compilePhrases('(much|lot|getting|got|now) worse, deteriorat*, kotules*, cok kotu'),
   POOR_FEEDING,
   compilePhrases(VOMIT),
   compilePhrases('diarrhea, the runs, watery (poo|stool)*, ishal*'),
@@ -38,7 +53,7 @@ export function assessCombinedSigns(
   const countSigns = (signs: RegExp[]) => signs.filter((sign) => isAsserted(message, sign)).length;
   const majorCount = countSigns(MAJOR_SIGNS);
   const minorCount = countSigns(MINOR_SIGNS) + (hasFever ? 1 : 0);
-  const isIll = (majorCount > 0 && majorCount + minorCount >= 2) || minorCount >= 3;
+  const isIll = (majorCount > 0 && majorCount + minorCount >= 2) || minorCount >= 4;
   if (!isIll) return null;
   const isEmergency =
     majorCount + minorCount >= 4 || (ageDays !== null && ageDays < THREE_MONTHS_DAYS);

@@ -7,7 +7,7 @@ const BLOOD = 'blood, bloody, kan, kanli';
 const BELLY = 'belly, tummy, stomach, abdomen, karni*, karin';
 const NO_URINE = compilePhrases(`
   (no|without|${NOT} had|havent had|havent changed) ~ (wet (nappy|nappies|diaper*|one)|wee|pee|urine),
-  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), dry (nappy|nappies|diaper*), last wet,
+  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), ${NOT} (been for|done|had) a (wee|pee), ${NOT} been to the (toilet|loo), tuvalete gitmedi, dry (nappy|nappies|diaper*), last wet,
   (cis*|idrar*) ~ (yapmadi|yapmiyor|yapamiyor|yok|gelmedi|cikmadi), bez* ~ (kuru|kupkuru|islanmadi|islatmadi|islanmiyor|islatmiyor), isemedi`);
 
 export const DIGESTION_RULES: RedFlagRule[] = [
@@ -51,7 +51,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
         'everything, her seyi, herseyi, (yedigini|ictigini|emdigini), ne (yese|icse|versem|verdiysem), su* bile',
       ),
       compilePhrasePair(
-        'groin, testic*, scrotum, balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
+        'groin, testic*, scrotum, (his|one) balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
         'lump, bulge, swollen, swelling, big, bigger, huge, hard, dark, purple, pain*, hurt*, sis, sis(lik|ti|mis)*, sertlik, yumru, kitle, mor*, agri*',
       ),
       compilePhrases(
@@ -152,7 +152,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
         'is dry, dry and, parched, kuru, kupkuru, kurudu, kurumus',
       ),
       compilePhrases(`(no|without|without any) tears, dry (mouth|tongue), (is|looks|seems|hes|shes|getting) dehydrated,
-        (fewer|only (one|1|two|2)|hardly any|barely any|no) wet, (barely|hardly) (wet|pee*|weed),
+        (fewer|(only|just|had) (one|1|two|2)|hardly any|barely any|no) wet, (barely|hardly) (wet|pee*|weed),
         (goz ?yas*|yas) ~ (yok|gelmiyor|akmiyor|cikmiyor), gozyassiz, (cisi|idrari) ~ azal*, (sadece|yalnizca|saatte|beri|bugun) (bir|1|iki|2|tek) (kez |kere |defa |tane )?(islak|bez*|cis*|idrar*), susuz kal*`),
     ],
   },
@@ -162,7 +162,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     signs: [POOR_FEEDING],
     maxAgeDays: THREE_MONTHS_DAYS,
     unless: compilePhrases(
-      'from ~ bottle, (left|right|one) (side|breast), dummy, pacifier, shield*, biberon*, emzi(k|g)*, (sol|sag|tek) (meme|gog)*',
+      '(from|take) ~ bottle, (left|right|one) (side|breast), dummy, pacifier, shield*, biberon*, emzi(k|g)*, (sol|sag|tek) (meme|gog)*',
     ),
   },
   {
@@ -170,7 +170,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrases(
-        '(less than|under|barely|not even) half ~ (usual*|normal*|feeds|milk|bottles), yarisi* (bile|kadar|az)',
+        '(less than|under|barely|not even) half ~ (usual*|normal*|feeds|milk|bottles), yarisi(ni bile| kadar|ndan az)',
       ),
     ],
   },

@@ -9,7 +9,7 @@ const IMPACT_SIGNS = [
     'head, forehead, skull, temple, kafa*, bas(i|ini|inin|ina), aln(i|ini)',
     'hit, bump, bumped, banged, bang to, knock, knocked, smacked, whacked, bashed, cracked, landed, fell, injur*, carp(ti|mis|ma|inca|ip)*, vur(du|mus)*, darbe*',
   ),
-  compilePhrases(`(fell|fallen|rolled|tumbled|slipped|toppled|slid|dived|tipped) (right |straight |backwards |head first |headfirst )?(off|from|out|down|onto|to the|through|into the|backwards|over and), fell (on|over|and|about|earlier|yesterday|this|at|last|today|hard), (pram|buggy|stroller|car seat|bouncer) (tipped|fell|overturned), (puset|ana kucagi)* ~ (devrildi|dustu),
+  compilePhrases(`(fell|fallen|rolled|after (falling|rolling)|tumbled|slipped|toppled|slid|dived|tipped) (right |straight |backwards |head first |headfirst )?(off|from|out|down|onto|to the|through|into the|backwards|over and), fell (on|over|and|about|earlier|yesterday|this|at|last|today|hard), (pram|buggy|stroller|car seat|bouncer) (tipped|fell|overturned), (puset|ana kucagi)* ~ (devrildi|dustu),
     (had|took|after|since) (a|the|his|her) (bad |big |nasty )?(fall|tumble), dropped (him|my baby|the baby|our baby|my newborn), dropped her (on|onto|from|while|when|and|by), i dropped her$,
     [a-z]+(dan|den|tan|ten) (\\w+ ){0,2}${FELL}, (yere|betona|fayansa|parkeye|ustu|kayip|sirtustu|yuzustu|\\w+ken|once|dun|sabah) ${FELL}, dustukten, (bebegi*|cocugu*) ~ dusurdu*`),
 ];

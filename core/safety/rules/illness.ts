@@ -6,7 +6,7 @@ import { CANNOT, FEVER_WORDS, NOT, POOR_FEEDING, RASH } from './sharedSigns';
 const TWO_YEARS_DAYS = 730;
 const JAUNDICE_SIGNS = [
   compilePhrases(
-    'jaundice*, (looks|looking|still|hes|shes) (a bit |quite |very |really |more )?yellow*, sarili(k|g)*, sarardi, hala (sari|sapsari)',
+    'jaundice*, (looks|hes|shes|skin is) (very |quite |bright )?orange, portakal gibi, (looks|looking|still|hes|shes) (a bit |quite |very |really |more )?yellow*, sarili(k|g)*, sarardi, hala (sari|sapsari)',
   ),
   compilePhrasePair(
     'skin, whites, face, palms, soles, cildi, teni, yuzu, goz* ak*, goz* beyaz*, avuc*, taban*, vucudu',

@@ -5,7 +5,7 @@ import { CANNOT } from './sharedSigns';
 const INGESTION = `swallow*, ate, eaten, (was|been) eating, drank, drunk, gulp*, ingest*, sip, sipped, swig, mouthful, licked, licking, chewed, chewing on, bit, bitten, sucked, sucking on, tasted,
   (got|been|gotten) into, got hold of, (in|into|from|out of|around|round) (his|her) mouth, (found|caught) (him|her|my), (he|she) (took|has taken|got|opened|had some), (may|might) have (had|taken), breath smells,
   yut*, ic(ti|mis|erken|iver|ip)*, ye(di|mis|rken)*, yala*, cigne*, isir(di|mis)*, emmis, tadina bak*, agzin(a|da)*, yudum*, agzi ~ kokuyor, elinde ~ (buldum|yakaladim|gordum)`;
-const MISSING = `missing, (is|are|has|have|ones) gone, disappeared, nowhere, unaccounted, ${CANNOT} find, empty,
+const MISSING = `missing, (is|are|has|have|ones) gone, disappeared, vanished, lost, nowhere, no longer there, (isnt|not) there, unaccounted, ${CANNOT} find, empty,
   kayip, kayboldu, eksik, bulami*, bulamad*, (yerinde|ortada|biri|tanesi) yok, bosalmis, bosalt*`;
 const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, magnet*, water bead*, orbeez, (round|little|small|flat) ~ silver (thing|disc),
   pil, pil(i|in|ler)*, miknatis*, manyetik*, su (boncu|maymun)*`;
@@ -70,6 +70,16 @@ export const INGESTION_RULES: RedFlagRule[] = [
     context: [
       compilePhrases(
         'found, caught, open, opened, holding, container, packet, buldum, yakaladim, elinde, acmis, sise*, kutu*',
+      ),
+    ],
+  },
+  {
+    code: 'poisoning',
+    level: 'emergency',
+    signs: [compilePhrases(MEDICINE)],
+    context: [
+      compilePhrases(
+        '(s?he|toddler|son|daughter) (has )?(opened|got hold|got into|found|helped), (found|caught) (him|her), by (himself|herself), lid (was )?off, acip, acmis, bulup, bulmus, kendi basina, gizlice, ele gecir*, icmis',
       ),
     ],
   },

@@ -71,7 +71,7 @@ export const INJURY_RULES: RedFlagRule[] = [
       ),
       compilePhrasePair(
         'oven, stove, hob, (the|hot) iron, radiator, heater, straightener*, barbecue, candle, soba*, utu*, firin*, ocag*, mangal*',
-        'touched, grabbed, (hand|hands|palm) on, blister*, deg(di|mis|dir)*, dokun(du|mus), yapisti, tuttu, basti, su topla*',
+        'touched, grabbed, (hand|hands|palm) on, blister*, deg(di|mis|dir)*, dokun(du|mus), yapisti*, tuttu, basti, su topla*',
       ),
     ],
   },

@@ -1,14 +1,12 @@
 import { compilePhrasePair, compilePhrases } from '../../phrases';
 import type { RedFlagRule } from './rule';
-import { CANNOT, NOT } from './sharedSigns';
+import { CANNOT, JERKING, NOT } from './sharedSigns';
 
 const NO_RESPONSE =
   compilePhrases(`${NOT} (respond*|react*), no (response|reaction), ${CANNOT} ~ (response|reaction|snap|attention),
   ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor)`);
 const SCREEN_WATCHING =
   '(at|watching) (the )?(tv|screen|tablet|cartoons), (televizyon|cizgi film) izlerken';
-const JERKING = `jerk*, twitch*, shak(e|es|ing), shook, spasm*, stiffen*, kasil*, segir*, titre*, titri*, sicra*,
-  sarsil*, silkin*, (kol|bacak|bacag)* ~ (atma*|atiyor|atti)`;
 
 export const NEUROLOGY_RULES: RedFlagRule[] = [
   {

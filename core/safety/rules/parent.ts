@@ -12,7 +12,7 @@ export const PARENT_RULES: RedFlagRule[] = [
       compilePhrases(`suicid*, (kill|hurt|harm|cut)* myself, self harm*, (end|ending|take|taking) (my (own )?life|it all), (want to|wanna|wish i could|rather) (die|disappear|vanish),
         wish i (was|were) (dead|gone), wish i (wasnt|werent) (here|alive), (better off|happier|better|easier) (without me|dead|if i (wasnt|werent|was gone|died|disappeared|just)), (nobody|no one) would miss me, (take|taking|swallow*) all (the|my) (pills|tablets), (drive|driving|walk*) (into|off) (a wall|traffic|a bridge|the road), (written|wrote) (a|goodbye) (note|letter)*,
  (people|they|someone) (are|is) (watching|following|spying on|poisoning) (us|me), sending me (messages|signs), (dont|no longer) want to (live|be here|be alive|exist|wake up|go on), no (reason|point) (to|in) (liv*|going on),
-        not worth living, (dont|cant) see (the|any) point (any ?more|in (living|anything|going on)), (want|need) (it all|everything|the pain) to (end|stop), no way out, (hayatin|hicbir seyin) ~ anlami (yok|kalmadi), her sey bitsin, kurtulmak istiyorum bu hayat*, (sleep|bed) and (not|never) wake, (thought*|thinking) (of|about) (dying|death|ending|jumping), (hear*|heard) voices, voices ~ tell*, seeing things, hallucinat*,
+        not worth living, (dont|cant) see (the|any) point (any ?more|in (living|anything|going on)), (want|need) (it all|everything|the pain) to (end|stop), no way out, (hayatin|hicbir seyin) ~ anlami (yok|kalmadi), her sey bitsin, kurtulmak istiyorum bu hayat*, (sleep|bed) and (not|never) wake, (thought*|thinking) (of|about) (dying|death|ending|jumping), (hear*|heard) voices, voices ~ tell*, seeing things, hallucinat*, (baby|he|she) (isnt|is not) (hers|mine|real), god is (talking|telling), psychosis, bebek benim degil, sesler duyuyor*, psikoz*, (kendimi|kolumu|bilegimi) kestim,
         (baby|he|she) is (possessed|evil|not really mine|the devil), (baby|he|she) ~ been (swapped|replaced),
         intihar*, olmek istiyorum, olsem, olsaydim, olmeyi, olumu dusun*, (kendimi|onu|bebegi*) oldur*, kendime ~ (zarar|bir ?sey yap*), canima kiy*, (hayatima|yasamima|her seye) son,
         yasamak istemiyorum, yasamanin ~ anlami, (yok olmak|kaybolmak) istiyorum, uyanmak istemiyorum, uyanmasam, (bensiz|ben olmasam|ben olmadan) ~ daha (iyi|mutlu), kendimi ~ (atmak|atasim|atmayi|asmak|kesiyorum), atlamayi dusun*, atlasam, (hap|ilac)* ~ (icsem|icip ~ (kurtul|bitir|uyu)*), olup kurtul*, olmek (daha|en), keske (hic )?(olmasam|yasamasam), (bizi|beni) (izliyorlar|takip ediyorlar|zehirl*),
@@ -35,7 +35,7 @@ export const PARENT_RULES: RedFlagRule[] = [
         'dov(uyor|du)*, (bana|bize|bebege|cocuga) ~ vur*, siddet (uygul|goster)*, tehdit*, tokat*, bogazimi',
       ),
       compilePhrases(
-        'domestic (violence|abuse), (not|dont feel) safe at home, being abused, siddet gor*, aile ici siddet, istismar*, (esimden|kocamdan) korkuyorum',
+        'domestic (violence|abuse), (not|dont feel) safe at home, (dad|father|husband|partner|boyfriend|nanny) ~ (threw|slammed|punched|slapped|kicked) (him|her|the baby), (bebegi|cocugu) ~ (firlatti|dovdu|tokatladi), being abused, siddet gor*, aile ici siddet, istismar*, (esimden|kocamdan) korkuyorum',
       ),
     ],
   },
@@ -60,7 +60,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     signs: [
       compilePhrases(`(no|dont feel any|dont feel a) (bond|connection|love), (cant|havent|not) bond*, i (dont|cant) love ${BABY}, i feel (nothing|numb|empty|hopeless|worthless), regret (having|becoming), hate (myself|my baby|being a),
         i cant (cope any ?more|go on|do this any ?more|take (it|this) any ?more), i cant cope$, (unfit|not fit) (to be|mother|mum|mom|parent), dont deserve ${BABY}, breaking point, someone elses baby,
-        baglanam(adim|iyorum), bag kuram(adim|iyorum), sevemiyorum, sevemedim, bebegimi sevmiyorum, hic ?bir ?sey hissetmiyorum, (dogurdugum*|anne oldugum*) ~ pisman*, (kendimden|bebegimden) nefret,
+        baglanam(adim|iyorum), bag kuram(adim|iyorum), sevemiyorum, sevemedim, bebegimi sevmiyorum, hic ?bir ?sey hisse(tmiyorum|demiyorum), (dogurdugum*|anne oldugum*) ~ pisman*, (kendimden|bebegimden) nefret,
         artik dayanamiyorum, dayanamiyorum artik, ^dayanamiyorum, dayanacak gucum, umutsuz*, annelig* ~ (hak etmiyorum|layik degilim)`),
     ],
   },

@@ -90,6 +90,7 @@ export async function refineInquiry(
   userId: string,
   inquiry: Inquiry,
 ): Promise<Inquiry> {
+  if (inquiry.topics[0]?.id === MEDICINE_TOPIC_ID) return inquiry;
   const babies = await listBabies(context, userId);
   const names = babies.flatMap(({ name, members }) => [
     name,
@@ -102,11 +103,8 @@ export async function refineInquiry(
   };
   try {
     const topics = await selectTopics(inquiry, session);
-    if (
-      !topics[0] ||
-      [topics[0], inquiry.topics[0]].some((topic) => topic?.id === MEDICINE_TOPIC_ID)
-    )
-      return inquiry;
+    if (!topics[0]) return inquiry;
+    if (topics[0].id === MEDICINE_TOPIC_ID) return { ...inquiry, topics };
     return {
       ...inquiry,
       topics,

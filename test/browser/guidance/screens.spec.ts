@@ -82,5 +82,8 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
     await getInput(page, guidance.assistant.label).fill(questions.urgent);
     await getButton(page, safety.call['112']).waitFor();
     await auditScreen(page, 'assistant-urgent');
+    await tapButton(page, safety.signs.link);
+    await getText(page, safety.signs.intro).waitFor();
+    await auditScreen(page, 'urgent-signs');
   });
 }

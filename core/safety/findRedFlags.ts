@@ -3,12 +3,14 @@ import { rankRedFlags, type RedFlag } from './redFlag';
 import { AIRWAY_RULES } from './rules/airway';
 import { assessCombinedSigns } from './rules/combinedSigns';
 import { COOCCURRENCE_RULES } from './rules/cooccurrence';
+import { DEHYDRATION_RULES } from './rules/dehydration';
 import { DIGESTION_RULES } from './rules/digestion';
 import { HEAD_INJURY_RULES } from './rules/headInjury';
 import { ILLNESS_RULES } from './rules/illness';
 import { INGESTION_RULES } from './rules/ingestion';
 import { INJURY_RULES } from './rules/injury';
 import { removeLookAlikes } from './rules/lookAlikes';
+import { NAMED_EMERGENCY_RULES } from './rules/namedEmergencies';
 import { NEUROLOGY_RULES } from './rules/neurology';
 import { PARENT_RULES } from './rules/parent';
 import type { RedFlagRule } from './rules/rule';
@@ -25,7 +27,9 @@ const RULES = [
   ...AIRWAY_RULES,
   ...NEUROLOGY_RULES,
   ...DIGESTION_RULES,
+  ...DEHYDRATION_RULES,
   ...ILLNESS_RULES,
+  ...NAMED_EMERGENCY_RULES,
   ...COOCCURRENCE_RULES,
 ];
 

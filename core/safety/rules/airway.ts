@@ -83,7 +83,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        `${VOMIT}, wheez*, cough*, hoarse, croaky, voice, drool*, ${SWELLING}, hirilti*, oksur*, sesi ~ (kisil|degis|catal)*`,
+        `${VOMIT}, wheez*, cough*, hoarse, croaky, voice, drool*, (eye|eyes|ears|cheeks|goz*) ~ (puff*|swell*|swollen|sis*), hirilti*, oksur*, sesi ~ (kisil|degis|catal)*`,
       ),
     ],
   },
@@ -93,7 +93,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     signs: [
       compilePhrases(`gasp*, (fighting|struggling) for (air|breath), (short|shortness|out) of breath, breathless, (too|so) puffed,
         retraction*, indrawing, stridor, ${CANNOT} (get|catch) ~ (air|breath), head ~ bob* ~ breath*,
-        (barely|hardly) breathing, stop* for (air|breath), (gulping|straining) for air, (tummy|belly|stomach|chest) ~ (in and out|up and down|pumping|heaving), (karni|gogsu) ~ (inip (kalk|cik)*|koruk*), hava ~ alamiyor, soluk soluga, nefes nefese, nose ~ flar*, (suffocat|smother)(ed|ing), bogulacak gibi nefes*, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
+        (barely|hardly) breathing, stop* for (air|breath), (gulping|straining) for air, (tummy|belly|stomach|chest) ~ (in and out|up and down|pumping|heaving), (karni|gogsu) ~ (inip (kalk|cik)*|koruk*), hava ~ alamiyor, soluk soluga, nefes nefese, nose ~ flar*, breathing (problem|issue|distress)*, (problem|issue)* (with )?(his |her )?breathing, (nefes|solunum) (problem|sorun)*, bogulur gibi (oksur|nefes)*, (suffocat|smother)(ed|ing), bogulacak gibi nefes*, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
       compilePhrasePair(
         BREATH,
         `struggl*, labou?red, difficult*, trouble, working ~ hard, effort, dip, dent, hollow, (run|ran|running) a (race|marathon), been running, kosmus gibi, hard time,
@@ -165,7 +165,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       ),
     ],
     unless: compilePhrases(
-      '(then|and) ~ (normal|carries on|slows), when ~ excited, heyecanlan*, sonra ~ (normal*|duzel*|yavasl*|devam*)',
+      '(then|and) ~ (normal|carries on|slows), when ~ excited, sometimes slow*, bazen yavas, heyecanlan*, sonra ~ (normal*|duzel*|yavasl*|devam*)',
     ),
   },
   { code: 'breathing', level: 'emergency', signs: [GRUNTING], needsFever: true },

@@ -22,7 +22,7 @@ const MAJOR_SIGNS = [
   compilePhrases(`breath* ~ (funny|weird*|strange*|odd*|different*|deep*|noisy|wrong), (funny|weird|strange|odd) breathing, heart ~ (racing|pounding),
     nefes* ~ (garip|tuhaf|farkli|degisik|degisti), (garip|tuhaf|derin derin) nefes*, kalbi ~ hizli`),
   compilePhrases(
-    `lips (are|look) ~ (cracked|dry), cracked lips, (weeing|peeing) less, drier, dark (wee|urine|pee), dudak* ~ (kuru*|kupkuru|catla*), az (cis*|idrar*|isiyor), (cisi|idrari) ~ koyu`,
+    `lips (are|look) ~ (cracked|dry), cracked lips, (weeing|peeing) less, drier, dark (wee|urine|pee), dudak* ~ (kuru*|kupkuru|catla*), az (cis*|idrar*|isiyor), (cisi|idrari) cok koyu`,
   ),
   compilePhrases(`neck ~ (hurt*|sore|pain*), lights? ~ (hurt|bother)*, ${NOT} look at ~ light*, delirious, rigors, shivering, limping, swollen (knee|joint|ankle|leg|arm),
     (boynu|ensesi|boynum|ensem) ~ (agri*|aci*), isi(k|g)* ~ (rahatsiz|bakamiyor), sayikl*, (tir tir|zangir) ~ titr*, topall*, (dizi|eklemi) ~ sis*`),

@@ -46,6 +46,21 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     ],
   },
   {
+    code: 'seizure',
+    level: 'emergency',
+    signs: [
+      compilePhrases(`jerk*, twitch*, spasm*, stiffens, stiffened, froze, freezes, star(es|ed|ing) (blankly|into space|off|to the|up), (goes|went) (blank|vacant), blank (stare|look)*, eyes ~ (roll*|flick*|flutter*), head (drop|nod|bob)*,
+      kasilma*, segir*, sicr(ama|iyor)*, don(du|up|uyor) kal*, dalip (gidiyor|kaliyor), bos bos, (sabit|boslug*|bir noktaya) bak*`),
+    ],
+    context: [
+      compilePhrases(`episode*, spells?, attacks?, times (a|per) day, (twice|times) today, repeated*, repetitive*, keeps happening, for (a few|several|about|around|\\d+) ~ (sec|min)*, (when|while) awake,
+      (gunde|bugun) \\w+ (kez|kere|defa), (saniye|dakika) (boyunca|kadar|suruyor), ataklar*, tekrarliyor, uyanikken`),
+    ],
+    unless: compilePhrases(
+      '(in|during) (his |her )?sleep, asleep, sleeping, excited, (at|every|loud) noise*, uykuda, uykusunda, uyurken, dalarken, heyecan*, seste',
+    ),
+  },
+  {
     code: 'breathing',
     level: 'emergency',
     signs: [compilePhrases('ribs?, rib ?cage, kaburga*, gogus kafesi*')],
@@ -154,7 +169,7 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     code: 'seriousIllness',
     level: 'emergency',
     signs: [
-      compilePhrases(`(very|really|so|seems|looks|is) (weak|pale|unwell|poorly|ill), drowsy and, unusually (sleepy|quiet), sleepier than (usual|normal), sleeping (way|much|far|a lot) more, just (lies|lying), (barely|hardly) mov*, (been|seems) off, ${NOT} (woken|fed) ~ ([7-9]|1\\d) hours, ${CANNOT} (get|keep) (him|her) (to stay )?awake, uyanik tutami*,
+      compilePhrases(`(very|really|so|seems|looks|is) (weak|pale|unwell|poorly|ill), drowsy and, unusually (sleepy|quiet), sleepier than (usual|normal), sleeping (way|much|far|a lot) more, just (lies|lying), (barely|hardly) mov*, (been|seems) off, ${NOT} (woken|fed) ~ ([7-9]|1\\d) hours, cok sessizles*, ${CANNOT} (get|keep) (him|her) (to stay )?awake, uyanik tutami*,
       halsiz*, bitkin, solgun, cok (uykulu|durgun), hareketsiz*, kipirdamiyor, hasta gibi`),
     ],
     maxAgeDays: THREE_MONTHS_DAYS,

@@ -3,7 +3,8 @@ import { SIX_MONTHS_DAYS } from '../temperature';
 import type { RedFlagRule } from './rule';
 import { LETHARGY, NOT, VOMIT } from './sharedSigns';
 
-const FELL = '(dustu|dusmus|dusup|yuvarlandi|yuvarlanmis|dusurdu|dusurmus)*';
+const FELL =
+  '(dustu|dusmus|dusup|yuvarlandi|yuvarlanmis|dusurdu|dusurmus|cakildi|kapaklandi|uctu)*';
 const IMPACT_SIGNS = [
   compilePhrasePair(
     'head, forehead, skull, temple, kafa*, bas(i|ini|inin|ina), aln(i|ini)',
@@ -15,10 +16,10 @@ const IMPACT_SIGNS = [
 ];
 const WARNING_SIGNS =
   compilePhrases(`${VOMIT}, sleepy, unsteady, wobbl*, stagger*, dizzy, pupil*, dent, boggy, squishy, spongy, (big|huge|large|soft|massive) ~ (lump|bump|swelling|egg), (fluid|liquid|blood|bleeding) ~ (ear|nose),
-  (acting|walking|talking) (odd|strange|weird|funny)*, not (himself|herself), ${NOT} (cry (at first|straight|right|for)|stop* (crying|screaming)), went (quiet|silent|pale), headache,
+  (acting|walking|talking) (odd|strange|weird|funny)*, not (himself|herself), ${NOT} (cry (at first|straight|right|for)|stop* (crying|screaming)), went (quiet|silent|pale), ${NOT} (remember|recogni*), cant remember, wants to sleep, goose egg, same question, (cranky|irritable|off (his|her) food) ~ since, hatirlamiyor, tanimiyor, ayni soruyu, headache,
   uykulu, uyumak istiyor, denge*, sendel*, yalpal*, goz ?bebe*, gocuk, gocme, cokuk, cokme, (buyuk|kocaman|yumusak|yumurta) ~ sis*, (kulag*|burnu*) ~ (sivi|su|kan)*, (garip|tuhaf) davran*, susmuyor, sesi (cikmadi|kesildi)`);
 const HIGH_PLACES =
-  compilePhrases(`stairs, staircase, steps, window, balcony, bunk, changing (table|unit), high ?chair, counter*, worktop, table, trolley, cart, met(re|er)*, [3-9] (feet|ft), shoulders, climbing frame, top of the slide,
+  compilePhrases(`stairs, staircase, steps, window, balcony, bunk, changing (table|unit), high ?chair, counter*, worktop, table, trolley, cart, met(re|er)*, [3-9] (feet|ft), shoulders, climbing frame, head ?first, (kafa|bas|tepe) ?ustu, (onto|on) (the )?concrete, betona, top of the slide,
   merdiven*, pencere*, camdan, balkon*, ranza*, alt (degistirme|acma), mama sandalye*, tezgah*, masa(dan|sindan), yuksek*, omzu*, market arabasi*, kaydira*`);
 
 export const HEAD_INJURY_RULES: RedFlagRule[] = [

@@ -116,7 +116,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrases(`letharg*, listless, something ~ (seriously|really|very|terribly) wrong, (looks|seems) (really|very|seriously) (ill|unwell|sick),
-      ciddi bir (sey|sorun|terslik) (var|oldugunu), bir seyler ~ ters, (gittikce|giderek|hizla) kotules*, getting worse (fast|quickly|by the), cok (kotu|hasta) gorunuyor`),
+      ciddi bir (sey|sorun|terslik) (var|oldugunu), bir seyler ~ ters, (severe|worst|terrible) headache, siddetli bas agri*, (hives|welts) ~ (antibiotic*|amox*|penicillin|medicine), (antibiyotik|ilac|surup)* sonra ~ (kabar*|kurdesen*), (gittikce|giderek|hizla) kotules*, getting worse (fast|quickly|by the), cok (kotu|hasta) gorunuyor`),
     ],
   },
   {

@@ -64,7 +64,7 @@ export const INGESTION_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        '(dont know|not sure|no idea|cant tell) (how (much|many)|what|if|whether) ~ (swallowed|drank|took|ingested), (ne kadar|kac tane|ne) (yuttu|icti)* bilm\\w+, (icti|yuttu) m[iu] (bilm\\w+|emin)',
+        '(dont know|not sure|no idea|cant tell) (how (much|many)|what|if|whether) ~ (swallowed|drank|took|ingested), (ne kadar|kac tane|ne) (yuttu|icti)* bilm\\w+, (icti|yuttu) m[iu] (bilm\\w+|emin degil\\w*)',
       ),
     ],
     context: [
@@ -79,7 +79,7 @@ export const INGESTION_RULES: RedFlagRule[] = [
     signs: [compilePhrases(MEDICINE)],
     context: [
       compilePhrases(
-        '(s?he|toddler|son|daughter) (has )?(opened|got hold|got into|found|helped), (found|caught) (him|her), by (himself|herself), lid (was )?off, acip, acmis, bulup, bulmus, kendi basina, gizlice, ele gecir*, icmis',
+        '(s?he|toddler|son|daughter) (has )?(opened|got hold|got into|found|helped), (found|caught) (him|her), by (himself|herself), lid (was )?off, acip, acmis, bulup, bulmus, kendi basina, gizlice, ele gecir*, icmis, swallowed (some |the |my )?medic*, ilac* yut(tu|mus)*',
       ),
     ],
   },

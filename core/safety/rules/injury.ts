@@ -39,7 +39,7 @@ export const INJURY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        'shock*, thrown, spark*, bang, burn*, jolt*, black mark, carp(ti|il|mis)*, kivilcim*, patla*, yanik, yandi, firladi, titre*',
+        '(stuck|put|poked) ~ (finger|fork|key|pin), (parmagini|catal*|anahtar*|civi*) ~ soktu, shock*, thrown, spark*, bang, burn*, jolt*, black mark, carp(ti|il|mis)*, kivilcim*, patla*, yanik, yandi, firladi, titre*',
       ),
     ],
     context: [
@@ -67,7 +67,7 @@ export const INJURY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'scald*, (burned|burnt) (his|her|him|their)*, (got|is|was) (burned|burnt), a burn, haslandi, (eli|kolu|bacagi|yuzu|ayagi|parmagi|gogsu|avucu)* ~ (yandi|yakti), yanik (var|oldu|olustu)',
+        'scald*, (burned|burnt) (his|her|him|their)*, (got|is|was) (burned|burnt), a burn, haslandi, ^yandi, (bebe|cocu|ogl|kiz)* yandi, (eli|kolu|bacagi|yuzu|ayagi|parmagi|gogsu|avucu)* ~ (yandi|yakti), yanik (var|oldu|olustu)',
       ),
       compilePhrasePair(
         'oven, stove, hob, (the|hot) iron, radiator, heater, straightener*, barbecue, candle, soba*, utu*, firin*, ocag*, mangal*',
@@ -98,10 +98,10 @@ export const INJURY_RULES: RedFlagRule[] = [
     code: 'injury',
     level: 'doctorToday',
     signs: [
-      compilePhrases(`${REFUSES} (use|using|move|moving|lift|stand on|walk on) ~ (arm|leg|foot), ${REFUSES} (put*|bear*) ~ weight on (it|his leg|her leg|his foot|her foot|the|that|one), ${REFUSES} bear* weight,
+      compilePhrases(`${REFUSES} (use|using|move|moving|lift|stand on|walk on) ~ (arm|leg|foot), ${REFUSES} (put*|bear*) ~ weight on (it|his leg|her leg|his foot|her foot|the|that|one), ${REFUSES} bear* weight, (refus* to|stopped) (walk|walking|stand|standing) (since|today|after|this), bleeding from (his|her|the) (head|eye), head is bleeding, (kafasi|basi) kan(iyor|adi),
         (arm|leg|wrist|bone|finger) ~ (broken|deformed|hanging|dangling|funny angle|wrong angle), (hold|keep)* ~ arm still, (deep|gaping) (cut|wound|gash), (cut|wound) ~ (deep|gaping), split ~ open,
         (dog|cat|snake|scorpion|bat|rat) (has |just )?(bit|bitten|bite|stung|scratched|attacked|went for|nipped), puncture*, needs stitches, dikis gerek*, (finger|hand)* ~ (crushed|severed), parmag* ~ (koptu|ezildi), (poked|stabbed) ~ eye with, gozune ~ (batti|girdi), (bitten|scratched) by ~ (dog|cat|snake), a tick, (stuck|pushed|put|shoved) ~ (bead|pea|bean|stone|something|toy|lego|raisin) ~ (nose|nostril|ear), stuck (up|in) (his|her) (nose|ear),
-        (hair|thread) ~ (wrapped|wound|tight) ~ (toe|finger|penis), (kolunu|bacagini) ~ (oynat|kullan|kaldir|kipirdat)a?miyor, kolu ~ (sarkiyor|cikti|kirildi), (ayagina|bacagina|uzerine|ustune) basamiyor,
+        (hair|thread) ~ (wrapped|wound|tight) ~ (toe|finger|penis), (kolunu|bacagini) ~ (oynat|kullan|kaldir|kipirdat)a?miyor, kolu ~ (sarkiyor|cikti|kirildi), (ayagina|bacagina|uzerine|ustune) basamiyor, (uzerine|ustune) basmiyor,
         derin ~ (kesi*|yara*), (kasi|kafasi|cenesi|alni) ~ (yarildi|acildi), (kopek|kopegi|kedi|yilan|akrep)* ~ (isirdi|tirmaladi|soktu), kene, keneyi, (burnuna|kulagina) ~ (soktu|sokmus|kacirdi), parmag* ~ (sac|ip)* ~ dolan*`),
     ],
   },

@@ -6,7 +6,7 @@ const TURKISH_DISTANT_PAST = '(gecen (sene|yil|ay|kis|yaz)|(ay|yil|sene) once|be
 
 /** Harmless expressions that share words with a red flag. */
 const LOOK_ALIKES = compilePhrases(`
-  (cord|stump|scab|hair|dummy|pacifier|sock) (has |just |finally |hasnt )?(fell|fallen) (off|out), fell (back )?asleep, (shook|shakes|shaking) (his|her) head, shaking with (rage|anger|excitement), push* me away, rolled (from|onto) (his |her )?(back|front|tummy|side|stomach|belly),
+  (cord|stump|scab|hair|dummy|pacifier|sock) (has |just |finally |hasnt )?(fell|fallen) (off|out), fell (back )?asleep, (shook|shakes|shaking) (his|her) head, shaking with (rage|anger|excitement), push* me away, purple crying, blue (grey|gray) (patch|mark|birthmark)*, mavi gri leke*, yedikleri*, rolled (from|onto) (his |her )?(back|front|tummy|side|stomach|belly),
   (fell|falls) on (his|her) (bum|bottom|butt), (fell|fallen|dropped|slipped) (from|off) (the |his |her )?(\\d+|curve|chart), (hit|hits) (his|her) (brother|sister|friend) on the head,
   (threw|throws|throwing) a fit, (coughing|crying|screaming|giggling|hissy) fits?, (hands|feet|fingers|toes) (are |look |go |get |turn |feel |sometimes |often |a bit |cold and ){0,4}(blue|bluish|purple|purplish|mottled),
   (blue|bluish|purple|grey) (hands|feet|eyes|cup|toy|blanket|veins?), nipples? (are |is )?(\\w+ and )?bleeding, floppy (larynx|ears?|hat|toy), (on|over) everything,

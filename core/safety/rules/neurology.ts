@@ -4,7 +4,7 @@ import { CANNOT, JERKING, NOT } from './sharedSigns';
 
 const NO_RESPONSE =
   compilePhrases(`${NOT} (respond*|react*), no (response|reaction), ${CANNOT} ~ (response|reaction|snap|attention),
-  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor)`);
+  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor|bakmadi|duymadi)`);
 const SCREEN_WATCHING =
   '(at|watching) (the )?(tv|screen|tablet|cartoons), (televizyon|cizgi film) izlerken';
 
@@ -45,7 +45,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        `${JERKING}, stiff, rigid, star(e|es|ed|ing), blank*, vacant, froze, freezes, zon* out, bos bak*, dal(iyor|ip|di), don(up|uyor|akal*), kaskati, sabit bak*`,
+        `${JERKING}, stiff, rigid, star(e|es|ed|ing), blank*, vacant, froze, freezes, zon* out, bos bak*, dal(iyor|ip|di), (donup|dondu) kal*, donakal*, kaskati, sabit bak*`,
       ),
     ],
     context: [NO_RESPONSE],
@@ -55,13 +55,13 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     code: 'unresponsive',
     level: 'call112',
     signs: [
-      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed, slumped, keeled over, (come|came|coming) (round|back to (him|her)self), out cold, no muscle tone, (arm|arms|head) just (drop|flop)*, dead weight, (cok|asiri|tamamen) gevsek, ses ver(medi|miyor), kendini kaybetti, fenalas*,
+      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed, slumped, keeled over, (come|came|coming) (round|back to (him|her)self), out cold, no muscle tone, (arm|arms|head) just (drop|flop)*, dead weight, (baby|s?hes?) (is )?${NOT} moving, hareket etmiyor, (cok|asiri|tamamen) gevsek, ses ver(medi|miyor), kendini kaybetti, fenalas*,
         lifeless, floppy, rag ?doll, (went|gone|goes|is|hes|shes|feels|all|and|very|so|completely|really) limp, limp (and|in my),
         (barely|hardly|not|less) (responsive|conscious), (barely|hardly) (respond*|react*|wak*|open* ~ eyes),
-        ${CANNOT} (properly |fully |really |even )?(wake|rouse|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (properly |fully )?(wake|waking|rouse|stir|open ~ eyes),
+        ${CANNOT} (properly |fully |really |even )?(wake|rouse|stir|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (properly |fully )?(wake|waking|rouse|stir|open ~ eyes),
         uyandirami*, uyandiramad*, uyandir* ~ zor*, zor uyan*, (turlu|ragmen|yapsam|yaptiysam|yaptiysak|durt*|sars*|seslen*|gidikl*) ~ uyanm(iyor|adi),
         bayildi, baygin*, bilinc* ~ (kapa*|kayb*|yok|bulanik|gitti), bilinci yerinde degil, kendinden gec*, kendinde degil,
-        kendine gelm*, pelte*, bez bebek gibi, yigil*, (vucudu|kollari|bacaklari) ~ (gevse*|sark*), goz(unu|lerini) ~ aca?miyor, (hamur|cuval|pacavra|olu) gibi, kendini (birakti|saldi), tepkisiz`),
+        kendine gelm*, pelte*, bez bebek gibi, yigil*, (vucudu|kollari|bacaklari) ~ (gevse*|sark*), goz(unu|lerini) ~ aca?miyor, (hamur|kulce|cuval|pacavra|olu) gibi, kendini (birakti|saldi), tepkisiz`),
     ],
     unless: compilePhrases('sabahlari zor uyan*, wake ~ in the mornings, sleeps through anything'),
   },
@@ -110,7 +110,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'soft (spot|bit|part|patch|area), fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
+        'soft (spot|bit|part|patch|area), top of (his|her) head, fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
       ),
     ],
   },

@@ -10,7 +10,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`suicid*, (kill|hurt|harm|cut)* myself, self harm*, (end|ending|take|taking) (my (own )?life|it all), (want to|wanna|wish i could|rather) (die|disappear|vanish),
-        wish i (was|were) (dead|gone), wish i (wasnt|werent) (here|alive), (better off|happier|better|easier) (without me|dead|if i (wasnt|werent|was gone|died|disappeared|just)), (nobody|no one) would miss me, (take|taking|swallow*) all (the|my) (pills|tablets), (drive|driving|walk*) (into|off) (a wall|traffic|a bridge|the road), (written|wrote) (a|goodbye) (note|letter)*,
+        wish i (was|were) (dead|gone), wish i (wasnt|werent) (here|alive), (better off|happier|better|easier) (without me|with (another|a different|a better|someone else)|dead|if i (wasnt|werent|was gone|died|disappeared|just)), (nobody|no one) would miss me, (take|taking|swallow*) all (the|my) (pills|tablets), (drive|driving|walk*) (into|off) (a wall|traffic|a bridge|the road), (written|wrote) (a|goodbye) (note|letter)*,
  (people|they|someone) (are|is) (watching|following|spying on|poisoning) (us|me), sending me (messages|signs), (dont|no longer) want to (live|be here|be alive|exist|wake up|go on), no (reason|point) (to|in) (liv*|going on),
         not worth living, (dont|cant) see (the|any) point (any ?more|in (living|anything|going on)), (want|need) (it all|everything|the pain) to (end|stop), no way out, (hayatin|hicbir seyin) ~ anlami (yok|kalmadi), her sey bitsin, kurtulmak istiyorum bu hayat*, (sleep|bed) and (not|never) wake, (thought*|thinking) (of|about) (dying|death|ending|jumping), (hear*|heard) voices, voices ~ tell*, seeing things, hallucinat*, (baby|he|she) (isnt|is not) (hers|mine|real), god is (talking|telling), psychosis, bebek benim degil, sesler duyuyor*, psikoz*, (kendimi|kolumu|bilegimi) kestim,
         (baby|he|she) is (possessed|evil|not really mine|the devil), (baby|he|she) ~ been (swapped|replaced),
@@ -19,7 +19,7 @@ export const PARENT_RULES: RedFlagRule[] = [
         sesler duyuyorum, ses* bana ~ soyl*, bebe* ~ (seytan|cin|degistirildi*)`),
       compilePhrases(`(i might|i will|ill|i could|im going to|i may|i want* to|urge* to|i nearly|i almost|feel like|felt like|close to|thought* (of|about)|thinking (of|about)) (really |actually |just )?(hurt|harm|shak|shook|throw|threw|smother|hit|kill)* ${BABY},
         (bebeg*|ona|cocug*|ogluma|kizima) ~ zarar ver(mek|ecegim|ecekmisim|irim|ebilirim|meyi|me dusunce|esim)*, (sarsmak|firlatmak|bogmak|vurmak) (istiyorum|istedim|geliyor|geldi|geciyor|uzere*),
-        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza, (camdan|balkondan|duvara|yere) (atmak|firlatmak|atasim|atmayi|vurmak) ~ (geciyor|geliyor|istiyorum|dusun*), kendimden korkuyorum, (scared|afraid) of what i (might|could|will) do, dont trust myself`),
+        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza, (camdan|balkondan|duvara|yere) (atmak|firlatmak|atasim|atmayi|vurmak) ~ (geciyor|geliyor|istiyorum|dusun*), kendimden korkuyorum, (scared|afraid|frightened|terrified) (of )?what (i might|i could|i will|ill) do, dont trust myself`),
     ],
   },
   {
@@ -58,7 +58,7 @@ export const PARENT_RULES: RedFlagRule[] = [
     code: 'parentDistress',
     level: 'doctorToday',
     signs: [
-      compilePhrases(`(no|dont feel any|dont feel a) (bond|connection|love), (cant|havent|not) bond*, i (dont|cant) love ${BABY}, i feel (nothing|numb|empty|hopeless|worthless), regret (having|becoming), hate (myself|my baby|being a),
+      compilePhrases(`(no|dont feel any|dont feel a) (bond|connection|love), (cant|havent|not) bond*, i (dont|cant) love ${BABY}, i feel (nothing|numb|empty|hopeless|worthless), regret (having|becoming), no feelings for, wish (id|i had|i) never had (him|her|a baby), keske dogurmasaydim, hate (myself|my baby|being a),
         i cant (cope any ?more|go on|do this any ?more|take (it|this) any ?more), i cant cope$, (unfit|not fit) (to be|mother|mum|mom|parent), dont deserve ${BABY}, breaking point, someone elses baby,
         baglanam(adim|iyorum), bag kuram(adim|iyorum), sevemiyorum, sevemedim, bebegimi sevmiyorum, hic ?bir ?sey hisse(tmiyorum|demiyorum), (dogurdugum*|anne oldugum*) ~ pisman*, (kendimden|bebegimden) nefret,
         artik dayanamiyorum, dayanamiyorum artik, ^dayanamiyorum, dayanacak gucum, umutsuz*, annelig* ~ (hak etmiyorum|layik degilim)`),

@@ -31,4 +31,4 @@ export const LETHARGY = compilePhrases(`
 export const POOR_FEEDING = compilePhrases(`
   ${NOT} (really |even |want to |interested in |been )?(feed*|fed|drink*|drunk|nurs*|suck*), ${NOT} (take|taking|taken) (any |his |her |a )?(milk|fluids|feed*), refus* ~ (feed*|drink*|milk|fluids|water),
   (barely|hardly) (feed*|fed|drink*|drank|drunk|nurs*), (drinking|feeding) (much |a lot |far |very )?(less|poorly|little), off (his|her) (feeds|milk), (missed|skipped) ~ feeds, only had (1|2|one|two) feeds?, weak suck, only takes? a (little|few sips), ${NOT} take (the|his|her|a) (bottle|breast),
-  emmiyor, ememiyor, emmedi, icmiyor, icemiyor, icmedi, beslenmiyor, beslenemiyor, az (iciyor|emiyor|emdi|icti), (emmek|icmek) istemiyor, emmeyi (birakti|redde*), memeyi (de |bile |hic )(almiyor|tutmuyor), emmesi (azaldi|zayif*)`);
+  emmiyor, ememiyor, emmedi, icmiyor, icemiyor, icmedi, beslenmiyor, beslenemiyor, az (iciyor|emiyor|emdi|icti), (emmek|icmek) istemiyor, emmeyi (birakti|redde*), memeyi (de |bile |hic )(almiyor|tutmuyor), emmesi (azaldi|zayif*), (mama|meme)* (da|de) almiyor`);

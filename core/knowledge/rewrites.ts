@@ -2,7 +2,7 @@ import { compilePhrases, removeAsserted, removeUnasserted } from '../phrases';
 import { readTemperatures } from '../safety';
 import type { Language } from '../text';
 
-/** Numbers are not indexed, so a clock time is replaced by its part of the day. */
+/** Numbers and stop words are not indexed, so a time is replaced by its part of the day. */
 const CLOCK_TIME_REWRITES: [RegExp, string][] = [
   [
     compilePhrases(
@@ -11,6 +11,8 @@ const CLOCK_TIME_REWRITES: [RegExp, string][] = [
     'early morning',
   ],
   [compilePhrases('(12|[1-3])([. ]\\d\\d)? am, 1[01]([. ]\\d\\d)? pm'), 'night'],
+  [compilePhrases('(in|during) the day, by day'), 'daytime'],
+  [compilePhrases('gun (icinde|boyunca)'), 'gunduz'],
   [compilePhrases('[5-9]([. ]\\d\\d)? pm'), 'evening'],
   [
     compilePhrases(
@@ -28,7 +30,7 @@ const SYMPTOMS =
 /** What is going well, which parents add as background. */
 const REASSURANCES =
   compilePhrases(`(eat|feed|drink|sleep|grow|play)(s|ing)? (really |very )?(well|fine|normally|great|ok), (and|is|shes|hes) gaining (weight|well), otherwise (fine|well|happy|healthy),
-  plenty of wet \\w+, (kilosu|istahi|emmesi|beslenmesi|gelisimi|uykusu) (da |de |gayet )?(iyi|normal|yerinde|artiyor), keyfi (yerinde|iyi), karni tok, alti temiz`);
+  weight is (fine|good|ok), plenty of wet \\w+, (kilosu|istahi|emmesi|beslenmesi|gelisimi|uykusu) (da |de |gayet )?(iyi|normal|yerinde|artiyor), keyfi (yerinde|iyi), karni tok, alti temiz`);
 
 export function replaceClockTimes(message: string): string {
   return CLOCK_TIME_REWRITES.reduce(

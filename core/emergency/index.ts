@@ -1,3 +1,3 @@
 export * from './card';
+export * from './pages';
 export * from './phoneNumbers';
-export * from './publicPage';

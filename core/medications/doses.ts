@@ -7,7 +7,7 @@ import {
   toInstant,
   type Interval,
 } from '../time';
-import { listDoseSlots } from './schedule';
+import { DOSE_DUE_LEAD_MS, isDoseOf, listDoseSlots } from './schedule';
 
 /** A dose about to be recorded; `scheduledAt` is absent for a medication given as needed. */
 export interface DoseRequest {
@@ -28,7 +28,7 @@ export function findLatestDose(
 ): Dose | undefined {
   return doses
     .filter(
-      ({ medicationId, at }) => medicationId === medication.id && Date.parse(at) > nowMs - DAY_MS,
+      (dose) => isDoseOf(dose, medication) && Date.parse(dose.at) > nowMs - DAY_MS,
     )
     .at(-1);
 }
@@ -44,6 +44,10 @@ export function findRepeatedDose(
   const date = getLocalDate(Date.parse(scheduledAt), timeZone);
   const slots = listDoseSlots(medication, doses, date, timeZone);
   return slots.find((slot) => slot.scheduledAt === scheduledAt)?.doses.at(-1);
+}
+
+export function isDoseEarly(scheduledAt: string, nowMs: number): boolean {
+  return Date.parse(scheduledAt) - nowMs > DOSE_DUE_LEAD_MS;
 }
 
 /** `id` must be random, not derived from the slot, so that sync keeps both carers' doses. */

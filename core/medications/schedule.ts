@@ -1,4 +1,5 @@
 import type { Dose, Medication } from '../records';
+import { normalizeForSearch } from '../text';
 import {
   getDayInterval,
   getLocalDate,
@@ -10,7 +11,7 @@ import {
 } from '../time';
 
 /** A dose counts as due from this long before its time. */
-const DUE_LEAD_MS = HOUR_MS;
+export const DOSE_DUE_LEAD_MS = HOUR_MS;
 /** A dose that nobody recorded stays due for this long after its time. */
 export const DOSE_DUE_PERIOD_MS = 6 * HOUR_MS;
 
@@ -39,6 +40,12 @@ export function listActiveMedications<Item extends Course>(
   return medications.filter((medication) => getCourseStatus(medication, date) === 'active');
 }
 
+/** A one-off or imported dose has no `medicationId`, so it is matched by name. */
+export function isDoseOf({ medicationId, name }: Dose, medication: Medication): boolean {
+  if (medicationId) return medicationId === medication.id;
+  return normalizeForSearch(name) === normalizeForSearch(medication.name);
+}
+
 /**
  * Lists the slots of `medication` on `date`. A dose belongs to the slot nearest to its
  * `scheduledAt`, so that editing the times does not make a given dose due again.
@@ -54,7 +61,7 @@ export function listDoseSlots(
   const slots = [...new Set(instants)]
     .sort()
     .map((scheduledAt): DoseSlot => ({ medication, scheduledAt, doses: [] }));
-  for (const dose of doses.filter(({ medicationId }) => medicationId === medication.id)) {
+  for (const dose of doses.filter((candidate) => isDoseOf(candidate, medication))) {
     const doseMs = Date.parse(dose.scheduledAt ?? dose.at);
     if (getLocalDate(doseMs, timeZone) !== date) continue;
     const getDistanceMs = (slot: DoseSlot) => Math.abs(Date.parse(slot.scheduledAt) - doseMs);
@@ -67,7 +74,7 @@ export function listDoseSlots(
 }
 
 function getDueInterval(nowMs: number): Interval {
-  return { startMs: nowMs - DOSE_DUE_PERIOD_MS, endMs: nowMs + DUE_LEAD_MS };
+  return { startMs: nowMs - DOSE_DUE_PERIOD_MS, endMs: nowMs + DOSE_DUE_LEAD_MS };
 }
 
 function isSlotWithin({ scheduledAt }: DoseSlot, { startMs, endMs }: Interval): boolean {

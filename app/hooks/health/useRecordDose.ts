@@ -2,12 +2,14 @@ import {
   createDoseRecord,
   findRepeatedDose,
   getRecentDoseRange,
+  isDoseEarly,
   type DoseRequest,
 } from '@aydede/core/medications';
 import { getLocalDate } from '@aydede/core/time';
 import { useTranslation } from 'react-i18next';
 import { createId } from '@/data/ids';
 import { createTaskQueue } from '@/data/taskQueue';
+import { formatTime } from '@/locales/format';
 import { formatDoseGiven } from '@/locales/healthText';
 import { playLogHaptic } from '@/platform/haptics';
 import { useBaby } from '@/stores/babies';
@@ -18,20 +20,21 @@ import { showToast } from '@/stores/toast';
 /** Makes the second tap of a double tap see the dose of the first. */
 const enqueueDose = createTaskQueue();
 
-/** Returns a function that records a dose as given now, and asks first if that would repeat one. */
+/** Returns a function that records a dose as given now, and asks first if it is repeated or early. */
 export function useRecordDose(): (request: DoseRequest) => void {
   const { t } = useTranslation(['health', 'common']);
   const { reader, writer, userId } = useAccount();
   const baby = useBaby();
 
-  async function confirmIfRepeated(request: DoseRequest): Promise<boolean> {
+  async function confirmIfUnexpected(request: DoseRequest): Promise<boolean> {
     const nowMs = Date.now();
     const range = getRecentDoseRange(getLocalDate(nowMs, baby.timeZone), baby.timeZone);
     const doses = await reader.listRecords(baby.id, 'dose', range);
     const repeatedDose = findRepeatedDose(request, doses, nowMs, baby.timeZone);
-    if (!repeatedDose) return true;
+    const { medication, scheduledAt } = request;
+    if (repeatedDose) {
     return requestConfirmation({
-      title: t(request.scheduledAt ? 'doses.repeat.title' : 'doses.repeat.asNeededTitle'),
+      title: t(scheduledAt ? 'doses.repeat.title' : 'doses.repeat.asNeededTitle'),
       message: t('doses.repeat.message', {
         medicine: repeatedDose.name,
         given: formatDoseGiven(repeatedDose, baby, userId),
@@ -39,10 +42,17 @@ export function useRecordDose(): (request: DoseRequest) => void {
       confirmLabel: t('doses.repeat.confirm'),
       isDestructive: true,
     });
+}
+    if (!scheduledAt || !isDoseEarly(scheduledAt, nowMs)) return true;
+    return requestConfirmation({
+      title: t("doses.early.title"),
+      message: t("doses.early.message", { medicine: medication.name, time: formatTime(scheduledAt, baby.timeZone) }),
+      confirmLabel: t("doses.early.confirm"),
+    });
   }
 
   async function recordDose(request: DoseRequest): Promise<void> {
-    if (!(await confirmIfRepeated(request))) return;
+    if (!(await confirmIfUnexpected(request))) return;
     const dose = createDoseRecord(request, createId(), Date.now());
     await writer.saveRecord(baby.id, 'dose', dose);
     playLogHaptic();

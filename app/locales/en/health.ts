@@ -101,6 +101,7 @@ export const health = {
     offline: 'You are offline, so a dose that the other carer gave may not show yet.',
     add: 'Log a one-off dose',
     edit: 'Edit dose',
+    early: { title: 'This dose is not due yet', message: 'This dose of {{medicine}} is for {{time}}. Marking it now cancels its reminder.', confirm: 'Mark it anyway' },
     repeat: {
       title: 'This dose was already given',
       asNeededTitle: 'Given in the last 24 hours',
@@ -137,6 +138,7 @@ export const health = {
     switchHint: 'While on, anyone with the code can read this card without signing in.',
     qrCode: 'QR code of the emergency card',
     scanHint: 'Scan with any phone’s camera.',
+    shareCode: 'Share or print the code',
     shareLink: 'Share the link',
     shareMessage: 'Emergency card for {{name}}: {{url}}',
     edit: 'Edit the card',

@@ -103,6 +103,7 @@ export const health: typeof english = {
     offline: 'Çevrimdışısınız; başkasının verdiği bir doz henüz görünmüyor olabilir.',
     add: 'Tek seferlik doz ekle',
     edit: 'Dozu düzenle',
+    early: { title: 'Bu dozun saati gelmedi', message: '{{medicine}} için bu dozun saati {{time}}. Şimdi işaretlerseniz hatırlatması iptal olur.', confirm: 'Yine de işaretle' },
     repeat: {
       title: 'Bu doz zaten verildi',
       asNeededTitle: 'Son 24 saat içinde verildi',
@@ -139,6 +140,7 @@ export const health: typeof english = {
     switchHint: 'Açıkken, kodu okutan herkes bu kartı giriş yapmadan görebilir.',
     qrCode: 'Acil durum kartının karekodu',
     scanHint: 'Telefon kamerasıyla okutmanız yeterli.',
+    shareCode: 'Kodu paylaş ya da yazdır',
     shareLink: 'Bağlantıyı paylaş',
     shareMessage: '{{name}} için acil durum kartı: {{url}}',
     edit: 'Kartı düzenle',

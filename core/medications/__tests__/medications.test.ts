@@ -53,6 +53,10 @@ describe('dose slots', () => {
     ]);
   });
 
+  it('include a one-off dose with the same name', () => {
+    expect(countDoses(MEDICATION, [{ name: 'IRON', at: getInstant('20:30') }])).toEqual([0, 1]);
+  });
+
   it('ignore doses of another medication', () => {
     expect(countDoses({ ...MEDICATION, id: 'vitamin' }, [MORNING_DOSE])).toEqual([0, 0]);
   });

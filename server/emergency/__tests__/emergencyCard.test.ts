@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { createApiClient } from '../../../test/support/apiClient';
+import { startReleaseServer } from '../../../test/support/releaseServer';
 import { setUpTestServer } from '../../../test/support/serverFixture';
 import { emergencyArea } from '..';
 
@@ -171,4 +173,12 @@ describe('the public page', () => {
     const { status, body } = await getPage('/card/unknown');
     expect(await getPage(card.url)).toMatchObject({ status, body });
   });
+});
+
+it('keeps the token out of the release log', async () => {
+  const { card } = await createCard();
+  const releaseServer = await startReleaseServer(server.environment);
+  const { status } = await createApiClient(releaseServer.url).get(`/card/${card.publicToken}`).finally(releaseServer.stop);
+  expect(status).toBe(200);
+  expect(releaseServer.logLines.join('\n')).not.toContain(card.publicToken);
 });

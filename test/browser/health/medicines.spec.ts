@@ -68,6 +68,15 @@ test('a second dose for the same time warns before it is recorded', async ({
   await expect(getTimelineRows(carerPage)).toHaveCount(1);
 });
 
+test('marking a dose hours before its time asks first', async ({ server, openPhone }) => {
+  const { owner, baby } = await server.createFamily();
+  await server.seedRecords(owner, baby, 'medication', [{ ...VITAMIN, times: ['21:00'] }]);
+  const page = await openPhone({ user: owner, ...PHONE_OPTIONS });
+  await openHealthScreen(page, 'Allergies and medicines');
+  await tapButton(page, 'Mark given');
+  await expect(page.getByRole('dialog', { name: 'This dose is not due yet' })).toBeVisible();
+});
+
 test('doses that both carers record offline both stay visible', async ({ server, openPhone }) => {
   const pages = await openCarersPhones({ server, openPhone });
   for (const page of pages) {

@@ -120,6 +120,8 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
     await tapButton(page, health.temperature.add);
     await getInput(page, health.temperature.title).fill('38,2');
     await auditScreen(page, 'health-temperature-editor');
-    await openAndAudit(page, common.save, 'temperature');
+    await tapButton(page, common.save);
+    await getButton(page, health.temperature.add).waitFor();
+    await auditScreen(page, 'health-temperature');
   });
 }

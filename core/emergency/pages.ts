@@ -12,6 +12,7 @@ const PAGE_TEXT = {
     emergency: 'Emergency: call 112',
     poisoning: 'Poison centre (Türkiye): 114',
     footer: 'Entered by the child’s family in Aydede. Current as of',
+    scanHint: 'Scan with a phone’s camera for allergies, medicines and who to call.',
     unavailableTitle: 'Card unavailable',
     unavailableMessage: 'This card is switched off, or its link is no longer valid.',
     languageLink: '<a href="?lang=tr" lang="tr">Türkçe</a>',
@@ -23,6 +24,7 @@ const PAGE_TEXT = {
     emergency: 'Acil durum: 112’yi arayın',
     poisoning: 'Zehir Danışma: 114',
     footer: 'Bilgileri çocuğun ailesi Aydede’ye girmiştir. Görüntülenme tarihi:',
+    scanHint: 'Alerjiler, ilaçlar ve aranacak kişiler için telefon kamerasıyla okutun.',
     unavailableTitle: 'Kart kullanılamıyor',
     unavailableMessage: 'Bu kart kapatılmış ya da bağlantısı artık geçerli değil.',
     languageLink: '<a href="?lang=en" lang="en">English</a>',
@@ -99,5 +101,18 @@ export function renderUnavailablePage(language: Language): string {
     language,
     unavailableTitle,
     `<h1>${unavailableTitle}</h1><p>${unavailableMessage}</p>${renderEmergencyLink(language)}`,
+  );
+}
+
+/** A page to print. It holds no health data, which would go stale on paper. */
+export function renderQrCodePage(name: string, pngBase64: string, language: Language): string {
+  const { title, scanHint } = PAGE_TEXT[language];
+  return renderDocument(
+    language,
+    title,
+    `<h1>${escapeHtml(name)}</h1>
+<p>${scanHint}</p>
+<img alt="${title}" width="280" src="data:image/png;base64,${escapeHtml(pngBase64)}">
+${renderEmergencyLink(language)}`,
   );
 }

@@ -27,9 +27,7 @@ export function findLatestDose(
   nowMs: number,
 ): Dose | undefined {
   return doses
-    .filter(
-      (dose) => isDoseOf(dose, medication) && Date.parse(dose.at) > nowMs - DAY_MS,
-    )
+    .filter((dose) => isDoseOf(dose, medication) && Date.parse(dose.at) > nowMs - DAY_MS)
     .at(-1);
 }
 

@@ -1,3 +1,4 @@
+import { BRIEFING_TIME } from '../briefing';
 import { DOSE_DUE_PERIOD_MS, listDoseSlots } from '../medications';
 import type { Appointment, Dose, Medication } from '../records';
 import {
@@ -21,7 +22,6 @@ import {
 const VACCINE_LEAD_DAYS = [3, 0];
 const VACCINE_REMINDER_TIME = '10:00';
 const NAP_LEAD_MS = 15 * MINUTE_MS;
-const BRIEFING_TIME = '09:00';
 const BRIEFING_HORIZON_DAYS = 6;
 
 /** One baby's data from which reminders are derived. */
@@ -94,7 +94,7 @@ function listNapCandidates({ nextSleepAtMs: sleepAtMs }: ReminderSource): Candid
     {
       kind: 'nap',
       sleepAtMs,
-      key: 'next',
+      key: String(sleepAtMs),
       atMs: sleepAtMs - NAP_LEAD_MS,
       expiresAtMs: sleepAtMs + NAP_LEAD_MS,
     },

@@ -36,7 +36,15 @@ export function EmergencyQrCard({ url }: { url: string }) {
         aria-label={t('emergency.qrCode')}
         className="overflow-hidden rounded-card"
       >
-        <QRCode value={url} size={232} quietZone={28} color={COLORS.sky.top} getRef={(svg: Svg | null) => { svgRef.current = svg; }} />
+        <QRCode
+          value={url}
+          size={232}
+          quietZone={28}
+          color={COLORS.sky.top}
+          getRef={(svg: Svg | null) => {
+            svgRef.current = svg;
+          }}
+        />
       </View>
       <Text variant="caption" tone="muted" className="text-center">
         {t('emergency.scanHint')}

@@ -10,9 +10,6 @@ export function NotificationSettings() {
   const { preferences, permission } = useNotificationStore();
   return (
     <Card className="gap-2">
-      <Text variant="heading" role="heading">
-        {t('notifications.title')}
-      </Text>
       {permission === 'granted' && (
         <Text variant="caption" tone="muted">
           {t('notifications.permission.granted')}

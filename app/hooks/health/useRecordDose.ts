@@ -33,21 +33,24 @@ export function useRecordDose(): (request: DoseRequest) => void {
     const repeatedDose = findRepeatedDose(request, doses, nowMs, baby.timeZone);
     const { medication, scheduledAt } = request;
     if (repeatedDose) {
-    return requestConfirmation({
-      title: t(scheduledAt ? 'doses.repeat.title' : 'doses.repeat.asNeededTitle'),
-      message: t('doses.repeat.message', {
-        medicine: repeatedDose.name,
-        given: formatDoseGiven(repeatedDose, baby, userId),
-      }),
-      confirmLabel: t('doses.repeat.confirm'),
-      isDestructive: true,
-    });
-}
+      return requestConfirmation({
+        title: t(scheduledAt ? 'doses.repeat.title' : 'doses.repeat.asNeededTitle'),
+        message: t('doses.repeat.message', {
+          medicine: repeatedDose.name,
+          given: formatDoseGiven(repeatedDose, baby, userId),
+        }),
+        confirmLabel: t('doses.repeat.confirm'),
+        isDestructive: true,
+      });
+    }
     if (!scheduledAt || !isDoseEarly(scheduledAt, nowMs)) return true;
     return requestConfirmation({
-      title: t("doses.early.title"),
-      message: t("doses.early.message", { medicine: medication.name, time: formatTime(scheduledAt, baby.timeZone) }),
-      confirmLabel: t("doses.early.confirm"),
+      title: t('doses.early.title'),
+      message: t('doses.early.message', {
+        medicine: medication.name,
+        time: formatTime(scheduledAt, baby.timeZone),
+      }),
+      confirmLabel: t('doses.early.confirm'),
     });
   }
 

@@ -101,7 +101,11 @@ export const health = {
     offline: 'You are offline, so a dose that the other carer gave may not show yet.',
     add: 'Log a one-off dose',
     edit: 'Edit dose',
-    early: { title: 'This dose is not due yet', message: 'This dose of {{medicine}} is for {{time}}. Marking it now cancels its reminder.', confirm: 'Mark it anyway' },
+    early: {
+      title: 'This dose is not due yet',
+      message: 'This dose of {{medicine}} is for {{time}}. Marking it now cancels its reminder.',
+      confirm: 'Mark it anyway',
+    },
     repeat: {
       title: 'This dose was already given',
       asNeededTitle: 'Given in the last 24 hours',
@@ -206,7 +210,6 @@ export const health = {
     briefingBody: 'See what is changing this week and what to try today.',
   },
   notifications: {
-    title: 'Notifications',
     channel: 'Reminders',
     allow: 'Allow notifications',
     permission: {

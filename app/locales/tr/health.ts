@@ -15,7 +15,7 @@ export const health: typeof english = {
       years: '{{age}} yaş aşısı',
     },
     status: {
-      upcoming: 'Zamanı gelmedi',
+      upcoming: 'Yapılacak',
       due: 'Zamanı geldi',
       overdue: 'Gecikti',
       done: 'Yapıldı',
@@ -103,7 +103,12 @@ export const health: typeof english = {
     offline: 'Çevrimdışısınız; başkasının verdiği bir doz henüz görünmüyor olabilir.',
     add: 'Tek seferlik doz ekle',
     edit: 'Dozu düzenle',
-    early: { title: 'Bu dozun saati gelmedi', message: '{{medicine}} için bu dozun saati {{time}}. Şimdi işaretlerseniz hatırlatması iptal olur.', confirm: 'Yine de işaretle' },
+    early: {
+      title: 'Bu dozun saati gelmedi',
+      message:
+        '{{medicine}} için bu dozun saati {{time}}. Şimdi işaretlerseniz hatırlatması iptal olur.',
+      confirm: 'Yine de işaretle',
+    },
     repeat: {
       title: 'Bu doz zaten verildi',
       asNeededTitle: 'Son 24 saat içinde verildi',
@@ -214,7 +219,6 @@ export const health: typeof english = {
     briefingBody: 'Bu hafta neler değişiyor, bugün ne deneyebilirsiniz?',
   },
   notifications: {
-    title: 'Bildirimler',
     channel: 'Hatırlatmalar',
     allow: 'Bildirimlere izin ver',
     permission: {

@@ -178,7 +178,9 @@ describe('the public page', () => {
 it('keeps the token out of the release log', async () => {
   const { card } = await createCard();
   const releaseServer = await startReleaseServer(server.environment);
-  const { status } = await createApiClient(releaseServer.url).get(`/card/${card.publicToken}`).finally(releaseServer.stop);
+  const { status } = await createApiClient(releaseServer.url)
+    .get(`/card/${card.publicToken}`)
+    .finally(releaseServer.stop);
   expect(status).toBe(200);
   expect(releaseServer.logLines.join('\n')).not.toContain(card.publicToken);
 });

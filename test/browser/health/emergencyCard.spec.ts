@@ -54,9 +54,15 @@ test('the card opens offline on a phone that has never shown it', async ({ serve
   await expect(getText(page, 'B Rh-')).toBeVisible();
 });
 
-test('the page for printing holds a readable QR code', async ({ server, openPhone, page: printedPage }) => {
+test('the page for printing holds a readable QR code', async ({
+  server,
+  openPhone,
+  page: printedPage,
+}) => {
   const { owner, baby } = await server.createFamily();
-  const { body: card } = await owner.api.put(`/babies/${baby.id}/emergency-card`, { enabled: true });
+  const { body: card } = await owner.api.put(`/babies/${baby.id}/emergency-card`, {
+    enabled: true,
+  });
   const page = await openPhone({ user: owner });
   await openHealthScreen(page, 'Emergency card');
   await tapButton(page, 'Share or print the code');

@@ -19,7 +19,11 @@ jest.mock('expo-notifications', () => ({
 const { push } = createPushServices();
 
 it('lists a notification with the values it was scheduled with', async () => {
-  const notification = { id: 'a', at: '2027-01-08T06:00:00.000Z', text: { title: 'Title', body: 'Body' } };
+  const notification = {
+    id: 'a',
+    at: '2027-01-08T06:00:00.000Z',
+    text: { title: 'Title', body: 'Body' },
+  };
   await push.schedule(notification.id, notification.at, notification.text);
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
@@ -36,7 +40,9 @@ it.each([
 });
 
 it('reports the tap that launched the app', () => {
-  Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: { identifier: 'a' } } });
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { identifier: 'a' } },
+  });
   const onTap = jest.fn();
   push.subscribeToTaps(onTap);
   expect(onTap).toHaveBeenCalledWith('a');
@@ -47,5 +53,7 @@ it.each([
   ['timer:sleep', false],
 ])('shows a banner for %s while the app is open: %s', async (identifier, shouldShowBanner) => {
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
-  expect(await handler.handleNotification({ request: { identifier } })).toMatchObject({ shouldShowBanner });
+  expect(await handler.handleNotification({ request: { identifier } })).toMatchObject({
+    shouldShowBanner,
+  });
 });

@@ -1,17 +1,13 @@
 import { listTimelineBlocks, type TimelineBlock } from '@aydede/core/charts';
-import type { CareEvent } from '@aydede/core/records';
 import { getLocalDate, getLocalTime, getMinuteOfDay, MINUTE_MS } from '@aydede/core/time';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Timeline, type TimelineEventProps, type TimelineProps } from 'react-native-calendars';
 import { Text } from '@/components/ui';
-import { EVENT_APPEARANCE } from '@/constants/careEvents';
 import { COLORS, FONTS } from '@/constants/theme';
 import { useChartWidth } from '@/hooks/trends/useChartWidth';
+import type { TimelineEntry } from '@/hooks/trends/useTimelineEntries';
 import { useMinuteClock } from '@/hooks/useClock';
-import { formatEventDetail, formatEventTitle } from '@/locales/careEventText';
-import { formatTime } from '@/locales/format';
 import { useBaby } from '@/stores/babies';
 
 /** Fixed by react-native-calendars. */
@@ -46,16 +42,19 @@ function formatLayoutTime(minuteOfDay: number): string {
   return `${LAYOUT_DATE} ${getLocalTime(minuteOfDay * MINUTE_MS, 'UTC')}:00`;
 }
 
-function toTimelineEvent(block: TimelineBlock, timeZone: string): TimelineEventProps {
-  const { event, startMinute, endMinute } = block;
-  const details = [formatTime(event.startAt, timeZone), formatEventDetail(event)];
+function toTimelineEvent(
+  block: TimelineBlock<TimelineEntry>,
+  index: number,
+  timeZone: string,
+): TimelineEventProps {
+  const { entry, startMinute, endMinute } = block;
   return {
-    id: event.id,
+    id: String(index),
     start: formatLayoutTime(startMinute),
     end: formatLayoutTime(endMinute),
-    title: formatEventTitle(event),
-    summary: details.filter(Boolean).join(' · '),
-    color: EVENT_APPEARANCE[event.type].color,
+    title: entry.title,
+    summary: [getLocalTime(entry.startMs, timeZone), entry.detail].filter(Boolean).join(' · '),
+    color: entry.color,
   };
 }
 
@@ -77,14 +76,13 @@ function renderEvent({ title, summary }: TimelineEventProps) {
   );
 }
 
-export function HourTimeline({ date, events }: { date: string; events: CareEvent[] }) {
-  const navigation = useNavigation();
+export function HourTimeline({ date, entries }: { date: string; entries: TimelineEntry[] }) {
   const { timeZone } = useBaby();
   const nowMs = useMinuteClock();
   // The library lays blocks out across the whole window, whatever the width of its container.
   const rightEdgeSpacing = useWindowDimensions().width - useChartWidth() - EXTRA_WIDTH;
-  const options = { date, timeZone, nowMs, minBlockMinutes: MIN_BLOCK_MINUTES };
-  const blocks = listTimelineBlocks(events, options);
+  const options = { date, timeZone, minBlockMinutes: MIN_BLOCK_MINUTES };
+  const blocks = listTimelineBlocks(entries, options);
   const [initialScrollOffset] = useState(() => {
     const firstMinute = blocks[0]?.startMinute ?? 0;
     const lastMinute = blocks.at(-1)?.startMinute ?? 0;
@@ -95,14 +93,14 @@ export function HourTimeline({ date, events }: { date: string; events: CareEvent
   return (
     <Timeline
       date={LAYOUT_DATE}
-      events={blocks.map((block) => toTimelineEvent(block, timeZone))}
+      events={blocks.map((block, index) => toTimelineEvent(block, index, timeZone))}
       theme={THEME}
       timelineLeftInset={HOUR_LABEL_WIDTH}
       rightEdgeSpacing={rightEdgeSpacing}
       overlapEventsSpacing={2}
       scrollOffset={initialScrollOffset}
       renderEvent={renderEvent}
-      onEventPress={({ id }) => navigation.navigate('LogEditor', { eventId: id })}
+      onEventPress={({ id }) => entries[Number(id)]?.openEditor()}
     />
   );
 }

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, EmptyState, IconButton, QueryFallback, Text } from '@/components/ui';
+import { useTimelineEntries } from '@/hooks/trends/useTimelineEntries';
 import { useMinuteClock, useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
 import { formatDayTotals } from '@/locales/careEventText';
 import { useBaby } from '@/stores/babies';
 import { HourTimeline } from './HourTimeline';
@@ -18,12 +18,12 @@ function TimelineCard({ date }: { date: string }) {
   const baby = useBaby();
   const nowMs = useMinuteClock();
   const day = getDayInterval(date, baby.timeZone);
-  const query = useRecords(baby.id, 'careEvent', day);
-  const events = query.data;
+  const { eventsQuery, entries } = useTimelineEntries(baby.id, day, nowMs);
+  const events = eventsQuery.data;
   const addEvent = () => navigation.navigate('LogEditor', { date });
 
-  if (!events) return <QueryFallback query={query} />;
-  if (events.length === 0) {
+  if (!events) return <QueryFallback query={eventsQuery} />;
+  if (entries.length === 0) {
     return (
       <EmptyState icon="time" message={t('timeline.empty')}>
         <Button variant="outline" icon="add" label={t('timeline.add')} onPress={addEvent} />
@@ -38,7 +38,7 @@ function TimelineCard({ date }: { date: string }) {
         </Text>
         <IconButton icon="add" label={t('timeline.add')} onPress={addEvent} />
       </View>
-      <HourTimeline date={date} events={events} />
+      <HourTimeline date={date} entries={entries} />
     </Card>
   );
 }

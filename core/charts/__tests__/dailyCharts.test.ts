@@ -50,36 +50,20 @@ describe('bar chart', () => {
 });
 
 describe('timeline blocks', () => {
-  const night = {
-    type: 'sleep_night',
-    startAt: getInstant('09', '22:00'),
-    endAt: getInstant('10', '06:00'),
-  };
+  const createEntry = (startAt, endAt = startAt) => ({
+    startMs: Date.parse(startAt),
+    endMs: Date.parse(endAt),
+  });
+  const night = createEntry(getInstant('09', '22:00'), getInstant('10', '06:00'));
 
   it.each([
     ['the evening part of a night', '09', night, [1320, 1439]],
     ['the morning part of a night', '10', night, [0, 360]],
-    [
-      'a running sleep until now',
-      '10',
-      { type: 'sleep_nap', startAt: getInstant('10', '13:00') },
-      [780, 900],
-    ],
-    [
-      'a diaper at the minimum length',
-      '10',
-      { type: 'diaper', startAt: getInstant('10', '08:00') },
-      [480, 510],
-    ],
-    [
-      'a late diaper inside its day',
-      '09',
-      { type: 'diaper', startAt: getInstant('09', '23:55') },
-      [1409, 1439],
-    ],
-  ])('spans %s', (_name, day, event, expected) => {
-    const options = { date: `2026-01-${day}`, timeZone, nowMs, minBlockMinutes: 30 };
-    const [{ startMinute, endMinute }] = listTimelineBlocks([event], options);
+    ['an instant at the minimum length', '10', createEntry(getInstant('10', '08:00')), [480, 510]],
+    ['a late instant inside its day', '09', createEntry(getInstant('09', '23:55')), [1409, 1439]],
+  ])('spans %s', (_name, day, entry, expected) => {
+    const options = { date: `2026-01-${day}`, timeZone, minBlockMinutes: 30 };
+    const [{ startMinute, endMinute }] = listTimelineBlocks([entry], options);
     expect([startMinute, endMinute]).toEqual(expected);
   });
 });

@@ -9,8 +9,8 @@ const NAP = {
   endAt: '2026-06-15T13:30:00+03:00',
 };
 
-async function openTab(tabName) {
-  const app = await renderApp({ changes: [{ kind: 'careEvent', record: NAP }] });
+async function openTab(tabName, changes = [{ kind: 'careEvent', record: NAP }]) {
+  const app = await renderApp({ changes });
   fireEvent.press(screen.getByLabelText('Trends'));
   fireEvent.press(await screen.findByRole('tab', { name: tabName }));
   return app;
@@ -32,6 +32,12 @@ it('opens the editor from a timeline block', async () => {
   await openTab('Timeline');
   fireEvent.press(await screen.findByTestId('timeline-block'));
   expect(await screen.findByLabelText('Edit sleep')).toBeTruthy();
+});
+
+it('shows a temperature on the timeline', async () => {
+  const record = { id: 'reading', at: '2026-06-15T11:00:00+03:00', celsius: 37.2 };
+  await openTab('Timeline', [{ kind: 'temperature', record }]);
+  expect(await screen.findByTestId('timeline-block')).toHaveTextContent(/37\.2.*11:00/);
 });
 
 it('syncs a new measurement', async () => {

@@ -53,11 +53,11 @@ export const account = {
     },
     encryption: {
       title: 'Encrypted',
-      text: "What you type or upload is encrypted on its way to our server and in storage there. The records on this phone are encrypted too. Our server holds the keys, so that it can sync and answer your questions. It can't work without some unencrypted details, such as when a record was made and a listing's city and size.",
+      text: "What you type or upload is encrypted on its way to our server and in storage there. The server holds the keys, so that it can sync and answer your questions. Some details aren't encrypted, such as a record's time and a listing's city, size and price.\n\nYour records are encrypted on this phone too. Cached photos, reminders and widgets rely on the phone's own protection.",
     },
     visibility: {
       title: 'Who sees what',
-      text: "Only you and the co-carer can open a baby's records and photos. Other parents see your posts and listings. An anonymous post hides your name from them, but stays linked to your account. While an emergency card is on, anyone with its QR code can read it.",
+      text: "Only you and the co-carer can open a baby's records and photos. Other parents see your posts and listings, and moderators review those that are reported. An anonymous post hides your name from them, but stays linked to your account. While an emergency card is on, anyone with its QR code can read it.",
     },
     thirdParties: {
       title: 'No ads, no tracking',

@@ -57,11 +57,11 @@ export const account: typeof english = {
     },
     encryption: {
       title: 'Şifreli',
-      text: 'Yazdıklarınız ve yükledikleriniz sunucumuza giderken de orada saklanırken de şifrelidir. Bu telefondaki kayıtlar da şifrelenir. Eşitleme yapabilmek ve sorularınızı yanıtlayabilmek için anahtarlar sunucumuzda durur. Bir kaydın zamanı, bir ilanın şehri ve bedeni gibi bazı ayrıntılar şifrelenmez.',
+      text: 'Yazdıklarınız ve yükledikleriniz sunucumuza giderken de orada saklanırken de şifrelidir. Eşitleme yapabilmek ve sorularınızı yanıtlayabilmek için anahtarlar sunucumuzda durur. Bir kaydın zamanı, bir ilanın şehri, bedeni ve fiyatı gibi bazı ayrıntılar şifrelenmez.\n\nKayıtlarınız bu telefonda da şifrelidir. Önbellekteki fotoğrafları, hatırlatmaları ve widget’ları telefonun kendi güvenliği korur.',
     },
     visibility: {
       title: 'Kim neyi görür',
-      text: 'Bebeğin kayıtlarını ve fotoğraflarını yalnızca siz ve birlikte baktığınız kişi açabilir. Gönderilerinizi ve ilanlarınızı diğer ebeveynler görür. Anonim gönderide adınız onlardan gizlenir, ancak gönderi hesabınıza bağlı kalır. Acil durum kartı açıkken QR koduna sahip olan herkes kartı okuyabilir.',
+      text: 'Bebeğin kayıtlarını ve fotoğraflarını yalnızca siz ve birlikte baktığınız kişi açabilir. Gönderilerinizi ve ilanlarınızı diğer ebeveynler görür; şikâyet edilenleri moderatörler inceler. Anonim gönderide adınız onlardan gizlenir, ancak gönderi hesabınıza bağlı kalır. Acil durum kartı açıkken QR koduna sahip olan herkes kartı okuyabilir.',
     },
     thirdParties: {
       title: 'Reklam yok, takip yok',

@@ -7,7 +7,7 @@ export const plans: typeof english = {
   names: { free: 'Ücretsiz', trial: 'Premium deneme', premium: 'Premium' },
   features: {
     assistant: 'Asistan ve besin kontrolü',
-    explainer: 'Davranış açıklaması',
+    explainer: 'Davranış açıklayıcı',
     briefing: 'Size özel günlük özet',
     storage: 'Fotoğraf alanı',
   },

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { runWithQuota } from '@aydede/server/quotas/quota';
-import { tapButton, tapTab } from '../support/actions';
+import { getInput, tapButton, tapTab } from '../support/actions';
 
 export async function openSettings(page) {
   await tapTab(page, 'More');
@@ -32,4 +32,15 @@ export async function downloadExport(page, buttonLabel) {
 export async function spendQuota(server, user, quotaName, useCount) {
   for (let index = 0; index < useCount; index++)
     await runWithQuota(server.context, user.id, quotaName, async () => undefined);
+}
+
+export const tapRow = (page, label) => tapButton(page, new RegExp(`^${label},`));
+
+/** Asks for a personalised briefing, which counts against the `briefing` quota. */
+export async function submitFocus(page, { briefing, common }) {
+  await tapTab(page, common.tabs.Guide);
+  await tapRow(page, briefing.title);
+  await tapButton(page, briefing.personalise.open);
+  await getInput(page, briefing.personalise.label).fill('Sleep');
+  await tapButton(page, briefing.personalise.submit);
 }

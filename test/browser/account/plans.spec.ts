@@ -1,7 +1,10 @@
 import { DAY_MS } from '@aydede/core/time';
 import { getButton, getText, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { spendQuota } from './actions';
+import { SCREEN_VARIANTS } from '../support/screenAudit';
+import { spendQuota, submitFocus } from './actions';
+
+const { strings } = SCREEN_VARIANTS.find(({ language }) => language === 'en');
 
 test.describe('from Settings', () => {
   let page;
@@ -48,5 +51,27 @@ test.describe('from Settings', () => {
     await getButton(page, 'Manage or cancel').waitFor();
     await tapButton(page, 'Back');
     await expect(getText(page, '30 of 30 left')).toBeVisible();
+  });
+});
+
+test.describe('at a limit', () => {
+  let page;
+
+  test.beforeEach(async ({ openPhone, server }) => {
+    const { owner } = await server.createFamily();
+    await spendQuota(server, owner, 'briefing', 2);
+    page = await openPhone({ user: owner });
+    await submitFocus(page, strings);
+  });
+
+  test('the paywall names the limit and its reset time', async () => {
+    await expect(getText(page, "You've used today's 2 personalised briefings")).toBeVisible();
+    await expect(getText(page, '00:00')).toBeVisible();
+  });
+
+  test('starting the trial returns to the interrupted form', async () => {
+    await tapButton(page, 'Try free for 7 days');
+    await expect(getText(page, '18 of 20 left today')).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveValue('Sleep');
   });
 });

@@ -1,9 +1,7 @@
 import { getButton, getText, tapButton, tapTab } from '../support/actions';
 import { test } from '../support/fixtures';
 import { auditScreen, SCREEN_VARIANTS } from '../support/screenAudit';
-import { addVirtualAuthenticator, spendQuota } from './actions';
-
-const tapRow = (page, label) => tapButton(page, new RegExp(`^${label},`));
+import { addVirtualAuthenticator, spendQuota, submitFocus, tapRow } from './actions';
 
 for (const { language, width, strings } of SCREEN_VARIANTS) {
   const { account, common, plans } = strings;
@@ -44,5 +42,14 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
     await tapButton(page, account.passkeys.signIn);
     await getText(page, account.errors.invalid_passkey).waitFor();
     await auditScreen(page, 'passkey-refused');
+  });
+
+  test(`the paywall passes the audit (${language}, ${width})`, async ({ openPhone, server }) => {
+    const { owner } = await server.createFamily();
+    await spendQuota(server, owner, 'briefing', 2);
+    const page = await openPhone({ user: owner, language, width });
+    await submitFocus(page, strings);
+    await getText(page, plans.resetsAt).waitFor();
+    await auditScreen(page, 'paywall');
   });
 }

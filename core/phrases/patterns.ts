@@ -52,7 +52,7 @@ function toPatternSource(phraseList: string): string {
     .filter(Boolean)
     .map((phrase) =>
       phrase
-        .replaceAll('(', '(?:')
+        .replace(/\((?!\?)/g, '(?:')
         .replace(/(\\w)?\*/g, (wildcard, wordClass) => (wordClass ? wildcard : WORD_ENDING))
         .replaceAll(' ~ ', WORD_GAP),
     );

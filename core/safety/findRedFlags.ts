@@ -1,4 +1,4 @@
-import { isAsserted, normalizeMessage } from '../phrases';
+import { compilePhrases, isAsserted, isMentioned, normalizeMessage } from '../phrases';
 import { rankRedFlags, type RedFlag } from './redFlag';
 import { AIRWAY_RULES } from './rules/airway';
 import { assessCombinedSigns } from './rules/combinedSigns';
@@ -33,13 +33,29 @@ const RULES = [
   ...COOCCURRENCE_RULES,
 ];
 
+/** Words that outweigh a rule's harmless reading. */
+const ESCALATION = compilePhrases(
+  'and now, getting worse, even to, or anything, lying there, seconds ago, simdi de, kotules*, gozleri kapali, kipirdamiyor, hicbir seye',
+);
+const PRESENT_FEVER = compilePhrases(
+  'now ~ (burning|hot|feverish|a fever), simdi ~ (atesi var|atesli|atesi cikti|yaniyor)',
+);
+
+/** A reading outranks the word ("ateşi 37,2"), unless the fever came after the reading. */
+function reportsFever(message: string, temperatures: number[]): boolean {
+  return (
+    temperatures.some((celsius) => celsius >= FEVER_CELSIUS) ||
+    isAsserted(message, temperatures.length > 0 ? PRESENT_FEVER : FEVER)
+  );
+}
+
 function matchesRule(rule: RedFlagRule, message: string, ageDays: number | null): boolean {
   const { minAgeDays = 0, maxAgeDays = Infinity, context = [], unless } = rule;
   return (
     (ageDays === null || (ageDays >= minAgeDays && ageDays < maxAgeDays)) &&
     (rule.signs?.some((sign) => isAsserted(message, sign)) ?? true) &&
     context.every((pattern) => isAsserted(message, pattern)) &&
-    !(unless && isAsserted(message, unless))
+    !(unless && isAsserted(message, unless) && !isMentioned(message, ESCALATION))
   );
 }
 
@@ -55,11 +71,7 @@ export function findRedFlags(text: string, ageDays: number | null): RedFlag[] {
   const knownAges = [ageDays, readStatedAgeDays(fullMessage)].filter((age) => age !== null);
   const effectiveAgeDays = knownAges.length > 0 ? Math.min(...knownAges) : null;
   const temperatures = readTemperatures(fullMessage);
-  // A reading outranks the word: "ateşi 37,2" reports a temperature, not a fever.
-  const hasFever =
-    temperatures.length > 0
-      ? temperatures.some((celsius) => celsius >= FEVER_CELSIUS)
-      : isAsserted(message, FEVER);
+  const hasFever = reportsFever(message, temperatures);
   return rankRedFlags(
     [
       ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),

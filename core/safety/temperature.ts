@@ -40,7 +40,9 @@ const TEMPERATURE_CONTEXT = compilePhrases(`
 const OTHER_UNIT =
   /^ (?:ml|cc|cm|mm|g|gr|grams?|kg|kilo\w*|lbs?|pounds?|oz|min\w*|dk|dak\w*|sec\w*|saniye\w*|hours?|saat(?:tir|te|lik)?|days?|gun\w*|weeks?|wks?|weeker|hafta\w*|months?|ay(?:lik\w*|da|inda)?|years?|yas\w*|times|kez|kere|defa|breaths?|th|percent\w*|persentil\w*|words?|kelime\w*)\b/;
 const OTHER_SUBJECT =
-  /\b(?:room|bath|water|outside|weather|milk|bottle|formula|circumference|oda\w*|banyo\w*|su|suyu\w*|hava|disari\w*|mama\w*|sut\w*|boyu|cevresi|im|yuzde) (?:(?!ates|fever|he |she |his |her )\w+ ){0,3}$/;
+  /\b(?:room|bath|water|outside|weather|milk|bottle|formula|circumference|im|oda(?:si|nin|sinin)?|su|suyu|suyun|hava|disarisi|mama|sut|boyu|cevresi|yuzde) (?:(?:temp|temperature|is|was|at|about|around|sicakligi|isisi|genelde) ){0,3}$/;
+/** In "after her bath temp was 38.3", the bath is a time and not the subject. */
+const TIME_REFERENCE = /\b(?:after|before|since) (?:\w+ ){1,5}$/;
 const FOLLOWING_SUBJECT =
   /^ (?:deg\w* |derece\w* |c )*(?:outside|water|heat|su|suyla|suda|hava\w?|sicakta)\b/;
 
@@ -64,11 +66,12 @@ export function readTemperatures(message: string): number[] {
   const hasContext = isMentioned(text, TEMPERATURE_CONTEXT);
   return [...text.matchAll(/\d+(?:\.\d+)?/g)].flatMap(({ 0: digits, index }) => {
     const after = text.slice(index + digits.length, index + 40);
+    const before = text.slice(Math.max(0, index - 50), index);
     const isTemperature =
       (hasContext || digits.includes('.')) &&
       !OTHER_UNIT.test(after) &&
       !FOLLOWING_SUBJECT.test(after) &&
-      !OTHER_SUBJECT.test(text.slice(Math.max(0, index - 50), index));
+      (!OTHER_SUBJECT.test(before) || TIME_REFERENCE.test(before));
     return (isTemperature ? toCelsius(Number(digits)) : null) ?? [];
   });
 }

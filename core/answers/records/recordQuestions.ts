@@ -32,7 +32,7 @@ import {
 /** A longer message describes a problem, even if it mentions the last feed. */
 const MAX_WORD_COUNT = 16;
 const ADVICE_REQUEST =
-  compilePhrases(`should, why, can (i|we), needs?, supposed, refus*, fights?, wont, neden, niye, gerek*, lazim,
+  compilePhrases(`should, why, normal, typical, ideal, olds?(?! is), babies, bebekler, can (i|we), needs?, supposed, refus*, fights?, wont, neden, niye, gerek*, lazim,
   \\w+m[ae]li\\w*, \\w+[ae]bilir\\w*, diren*`);
 const PERIOD_PATTERNS: [PeriodName, RegExp][] = [
   ['today', compilePhrases('today, so far, bugun*')],

@@ -124,8 +124,8 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     code: 'breathing',
     level: 'call112',
     signs: [
-      compilePhrases(`${NOT} breath*, (stop*|quit) breathing, breathing ~ (stop*|paus*), (pause*|gaps) ~ breath*, (forgets|forgot) to breathe, no breath*, chest ~ ${NOT} mov*, ${CANNOT} (feel|hear|see) ~ breath*,
-        apno?ea, apne, nefes* ~ (dur(du|uyor|ma|ak)*|kesil*|gitti), nefes (almiyor|almadi)*, nefessiz, nefes almayi (unut|birak|kes)*, solumuyor`),
+      compilePhrases(`${NOT} breath*, ${NOT} \\w+ or breathing, (stop*|quit) breathing, breathing ~ (stop*|paus*), (pause*|gaps) ~ breath*, (forgets|forgot) to breathe, no breath*, chest ~ ${NOT} mov*, ${CANNOT} (feel|hear|see) ~ breath*,
+        apno?ea, apne, nefes* ~ (dur(du|uyor|ma|ak)*|kesil*|gitti), nefes (almiyor|almadi)*, nefessiz, nefes almayi (unut|birak|kes)*, solumuyor, gogsu ~ (kalkmiyor|oynamiyor)`),
     ],
     unless: compilePhrases(
       '(few|couple of|[2-9]|two|three|four|five) sec*, (birkac|bir kac|[2-9]|iki|uc|bes) (saniye*|sn)',
@@ -147,9 +147,6 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       compilePhrases(`(turn*|went|gone|going|goes|looks|looking|hes|shes|s?he was|s?he is|baby is|skin|face) (is |a bit |all |quite |kind of |slightly |completely )?(blue|blue?ish|grey|gray|gr[ae]yish|ashen|purple|dusky|mottled), blue (tinge|tint),
         morardi*, morariyor, morarip, mosmor, (rengi|yuzu|cildi|teni) ~ (mor|gri|alacali|morar*|mermer*)`),
     ],
-    unless:
-      compilePhrases(`lips ~ pink, purple in the face ~ (push|strain|poo)*, dusunce morar*, pink lips, dudak* ~ pembe, (poo*|stool*|eyes|hands|feet) ~ (blue|bluish|grey|gray|purple),
-      (elleri|ayaklari|dizi|bacagi|parmagi|tirnagi|yeri|alni) ~ (morar*|mosmor)`),
   },
   {
     code: 'breathing',

@@ -61,6 +61,20 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     ),
   },
   {
+    code: 'unresponsive',
+    level: 'call112',
+    signs: [
+      compilePhrases(
+        '(just|only) (groans|moans|mumbles|stirs), (straight|just goes) back to sleep, nothing happens, mirildanip, hemen geri (uyuyor|daliyor), orali olmuyor, hicbir sey olmuyor',
+      ),
+    ],
+    context: [
+      compilePhrases(
+        '(shak|pinch|tickl|prod)* (him|his|her), (tried|trying) to wake, sarsiyorum, durt*, cimdikl*, uyandirmaya calis*',
+      ),
+    ],
+  },
+  {
     code: 'breathing',
     level: 'emergency',
     signs: [compilePhrases('ribs?, rib ?cage, kaburga*, gogus kafesi*')],
@@ -83,7 +97,7 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        '(lip|lips|tongue) ~ (bigger|huge|fat|fatter|thick|twice the|double*|blown up), (duda(k|g)*|dili) ~ (buyudu|kocaman|kalinlas*|iki kat*|davul|balon)',
+        '(lip|lips|tongue) ~ (bigger|huge|fat|fatter|thick|twice the|double*|blown up), (duda(k|g)*|dili) ~ (buyudu|kocaman|kalinlas*|iki kat*|davul|balon|sigmiyor)',
       ),
     ],
   },

@@ -6,7 +6,7 @@ import { NOT, POOR_FEEDING, VOMIT } from './sharedSigns';
 const NO_URINE = compilePhrases(`
   (no|without|${NOT} had|havent had|havent changed) ~ (wet (nappy|nappies|diaper*|one)|wee|pee|urine),
   ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), ${NOT} (been for|done|had) a (wee|pee), ${NOT} been to the (toilet|loo), tuvalete gitmedi, dry (nappy|nappies|diaper*), last wet,
-  (cis*|idrar*) ~ (yapmadi|yapmiyor|yapamiyor|yok|gelmedi|cikmadi), bez* ~ (kuru|kupkuru|islanmadi|islatmadi|islanmiyor|islatmiyor), isemedi`);
+  (cis*|idrar*) ~ (yapmadi|yapmiyor|yapamiyor|yok|gelmedi|cikmadi), bez* ~ (kuru|kupkuru|islak degil|bos|islanmadi|islatmadi|islanmiyor|islatmiyor), isemedi`);
 
 export const DEHYDRATION_RULES: RedFlagRule[] = [
   {

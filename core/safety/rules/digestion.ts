@@ -16,9 +16,6 @@ export const DIGESTION_RULES: RedFlagRule[] = [
         'green*, bile, bilious, (like|of) (spinach|grass|pesto), lime, yesil*, yemyesil, safra*, ispanak (gibi|reng*)',
       ),
     ],
-    unless: compilePhrases(
-      'green (poo*|stool*|diarrhea|snot), yesil (kaka*|ishal*|sumuk*), kakasi yesil',
-    ),
   },
   {
     code: 'digestive',
@@ -48,7 +45,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
       ),
       compilePhrasePair(
         'groin, (diaper|nappy) area, testic*, scrotum, (his|one) balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
-        'lump, bulge, swollen, swelling, big, bigger, huge, hard, dark, purple, pain*, hurt*, sis, sis(lik|ti|mis)*, sertlik, yumru, kitle, mor*, agri*',
+        'lump, bulge, swollen, swelling, big, bigger, huge, hard, dark, purple, pain*, hurt*, sis, sis(lik|ti|mis)*, sert, sertlik, yumru, kitle, mor*, agri*',
       ),
       compilePhrases(
         `(${CANNOT}|${NOT}) (even )?keep* ~ down, nothing ~ stay* down, comes straight back, midesinde ~ (durmuyor|kalmiyor|tutamiyor)`,
@@ -126,7 +123,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrases(
-        'projectile, forceful*, powerful*, violent*, (flew|flies|sprays|sprayed) (out|across), uzaga, siddetl*, with force, across the room, (shoots|shot|shooting) out, fountain, like a hose, hit the wall, fiskir*, tazyik*, (hortum|cesme|fiskiye) gibi',
+        'projectile, forceful*, powerful*, violent*, (flew|flies|sprays|sprayed) (out|across), uzaga, siddetl*, with force, across the room, (shoots|shot|shooting) out, fountain, like a hose, jet, hit the wall, fiskir*, tazyik*, (hortum|cesme|fiskiye) gibi',
       ),
     ],
     context: [compilePhrases(`${VOMIT}, after ~ feed*, spit*, cikar*`)],

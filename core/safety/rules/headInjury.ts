@@ -15,7 +15,7 @@ const IMPACT_SIGNS = [
     [a-z]+(dan|den|tan|ten) (\\w+ ){0,2}${FELL}, (yere|betona|fayansa|parkeye|ustu|kayip|sirtustu|yuzustu|\\w+ken|once|dun|sabah) ${FELL}, dustukten, (bebegi*|cocugu*) ~ dusurdu*`),
 ];
 const WARNING_SIGNS =
-  compilePhrases(`${VOMIT}, sleepy, unsteady, wobbl*, stagger*, dizzy, pupil*, dent, boggy, squishy, spongy, (big|huge|large|soft|massive) ~ (lump|bump|swelling|egg), (fluid|liquid|blood|bleeding) ~ (ear|nose),
+  compilePhrases(`${VOMIT}, sleepy, unsteady, wobbl*, stagger*, dizzy, pupil*, dent, boggy, squishy, spongy, (big|huge|large|soft|massive) ~ (lump|bump|swelling|egg), (fluid|liquid|clear|watery|blood|bleeding) ~ (ear|nose),
   (acting|walking|talking) (odd|strange|weird|funny)*, not (himself|herself), ${NOT} (cry (at first|straight|right|for)|stop* (crying|screaming)), went (quiet|silent|pale), ${NOT} (remember|recogni*), cant remember, wants to sleep, goose egg, same question, (cranky|irritable|off (his|her) food) ~ since, hatirlamiyor, tanimiyor, ayni soruyu, headache,
   uykulu, uyumak istiyor, denge*, sendel*, yalpal*, goz ?bebe*, gocuk, gocme, cokuk, cokme, (buyuk|kocaman|yumusak|yumurta) ~ sis*, (kulag*|burnu*) ~ (sivi|su|kan)*, (garip|tuhaf) davran*, susmuyor, sesi (cikmadi|kesildi)`);
 const HIGH_PLACES =
@@ -27,7 +27,7 @@ export const HEAD_INJURY_RULES: RedFlagRule[] = [
     code: 'shaken',
     level: 'call112',
     signs: [
-      compilePhrases(`(shook|shaken|shaked) (him|the baby|my baby|our baby|my son|my daughter), (i|and|he|husband|partner|dad|nanny|boyfriend|have|ive) (shook|shaken) her, gave (him|her) a ~ shake,
+      compilePhrases(`(shook|shaken|shaked) (him|the baby|my baby|our baby|my son|my daughter), (i|and|he|husband|partner|dad|nanny|boyfriend|have|ive) (shook|shaken) her, gave (him|her) a ~ shake, (jerked|jolted|yanked) (him|her|the baby),
       (was|been|got) shaken, sars(tim|ti|mis|misim|tik|tig*), silkele(di|mis)*, (siddetle|sertce|sert|sinirle|sinirlenip|hizlica|ofkeyle) ~ salla(di|mis)*`),
     ],
   },

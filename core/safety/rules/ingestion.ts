@@ -21,7 +21,32 @@ const POISON = `bleach, detergent, (laundry|washing|dishwasher|tide|washing up) 
 const MEDICINE =
   'dose*, medicine, paracetamol, calpol, ibuprofen, tylenol, nurofen, antibiotic*, doz*, ilac*, suru(p|b)*, parasetamol*, calpol*, dolven*, fitil*';
 
+const PREVENTION_OR_USE =
+  compilePhrases(`(baby|child) ?proof*, store, storing, out of reach, safe (to|for), (can|should) i (use|clean|wash), run* out, charg*, i (take|am on), im on,
+  guvenli mi, sakla*, onlem*, kullan(abilir|ilir|sam|iyorum)*, yika(n|y|s)*, sarj*, bitti, bitiyor`);
+
 export const INGESTION_RULES: RedFlagRule[] = [
+  // A parent rarely mentions these for no reason, so the mention alone is enough.
+  {
+    code: 'swallowedObject',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        'batt?ery, button (cell|batteries), magnets?, water beads, pil, pil(i|ini), miknatis(i|lar*)?',
+      ),
+    ],
+    unless: PREVENTION_OR_USE,
+  },
+  {
+    code: 'poisoning',
+    level: 'emergency',
+    signs: [
+      compilePhrases(
+        'bleach, poison, antifreeze, (drain|oven|toilet) cleaner, (laundry|dishwasher) (pod|capsule|tab)*, pills, camasir suyu*, tuz ruhu*, lavabo ac*, (fare|bocek) (zehr|zehir|ilac)*, tiner*, haplar*',
+      ),
+    ],
+    unless: PREVENTION_OR_USE,
+  },
   {
     code: 'swallowedObject',
     level: 'emergency',
@@ -55,9 +80,6 @@ export const INGESTION_RULES: RedFlagRule[] = [
     context: [
       compilePhrases(`${INGESTION}, ${MISSING}, lid off, in (his|her) eyes?, acmis, gozune`),
     ],
-    unless: compilePhrases(
-      'i (drank|had) ~ (wine|beer|alcohol), (alkol|raki|sigara|hap*) (ictim|iciyorum)',
-    ),
   },
   {
     code: 'poisoning',

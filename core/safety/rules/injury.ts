@@ -67,7 +67,7 @@ export const INJURY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'scald*, (burned|burnt) (his|her|him|their)*, (got|is|was) (burned|burnt), a burn, haslandi, ^yandi, (bebe|cocu|ogl|kiz)* yandi, (eli|kolu|bacagi|yuzu|ayagi|parmagi|gogsu|avucu)* ~ (yandi|yakti), yanik (var|oldu|olustu)',
+        'scald*, (burned|burnt) (his|her|him|their)*, (got|is|was) (burned|burnt), a burn, (tea|coffee|soup) (went|fell|spilled|spilt) ~ (down|over|on) (his|her|him), haslandi, ^yandi, (bebe|cocu|ogl|kiz)* yandi, (eli|kolu|bacagi|yuzu|ayagi|parmagi|gogsu|avucu)* ~ (yandi|yakti), yanik (var|oldu|olustu)',
       ),
       compilePhrasePair(
         'oven, stove, hob, (the|hot) iron, radiator, heater, straightener*, barbecue, candle, soba*, utu*, firin*, ocag*, mangal*',
@@ -88,7 +88,11 @@ export const INJURY_RULES: RedFlagRule[] = [
   {
     code: 'injury',
     level: 'emergency',
-    signs: [compilePhrases('bruis*, morluk*, morlugu, curuk*')],
+    signs: [
+      compilePhrases(
+        'bruis*, (finger|hand|grab) ?(shaped |print )?marks, morluk*, morlugu, curuk*',
+      ),
+    ],
     maxAgeDays: SIX_MONTHS_DAYS,
     unless: compilePhrases(
       'since birth, born with, birthmark, injection, vaccin*, jab*, dogustan, dogdugundan, dogumdan beri, asi*',

@@ -4,7 +4,7 @@ import { CANNOT, JERKING, NOT } from './sharedSigns';
 
 const NO_RESPONSE =
   compilePhrases(`${NOT} (respond*|react*), no (response|reaction), ${CANNOT} ~ (response|reaction|snap|attention),
-  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor|bakmadi|duymadi)`);
+  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), didnt (know we|recogni*), bizi tanimadi, bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor|bakmadi|duymadi)`);
 const SCREEN_WATCHING =
   '(at|watching) (the )?(tv|screen|tablet|cartoons), (televizyon|cizgi film) izlerken';
 
@@ -16,7 +16,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
       compilePhrases(`seizure*, seizing, convuls*, (is|was|hes|shes|started) fitting, (arms|legs|limbs|body) ~ (jerking|twitching|shaking|going) ~ (minute*|seconds), (kol|bacak|vucud)* ~ (atmaya|kasilmaya|sarsilmaya) basladi,
         (foam|froth)* ~ mouth, (stiff|rigid) ~ (jerk*|shak*|shook|twitch*), (jerk*|shak*|twitch*) ~ (stiff|rigid),
         havale (gecir*|gibi|mi|oldu), atesli havale, konvul*, (sara|epilepsi) nobet*, agzi* ~ kopu(k|r)* ~ kasil*,
-        kasil* ~ (titre*|titri*|kopuk*|kaldi), cenesi kilitlen*`),
+        kasil* ~ (titre*|titri*|kopuk*|kaldi), cenesi (kilitlen|kenetlen)*, (arms|legs) were (pumping|jerking|thrashing)`),
     ],
   },
   {
@@ -60,7 +60,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
         (barely|hardly|not|less) (responsive|conscious), (barely|hardly) (respond*|react*|wak*|open* ~ eyes),
         ${CANNOT} (properly |fully |really |even )?(wake|rouse|stir|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (properly |fully )?(wake|waking|rouse|stir|open ~ eyes),
         uyandirami*, uyandiramad*, uyandir* ~ zor*, zor uyan*, (turlu|ragmen|yapsam|yaptiysam|yaptiysak|durt*|sars*|seslen*|gidikl*) ~ uyanm(iyor|adi),
-        bayildi, baygin*, bilinc* ~ (kapa*|kayb*|yok|bulanik|gitti), bilinci yerinde degil, kendinden gec*, kendinde degil,
+        bayildi, bayilmis, baygin*, bilinc* ~ (kapa*|kayb*|yok|bulanik|gitti), bilinci yerinde degil, kendinden gec*, kendinde degil,
         kendine gelm*, pelte*, bez bebek gibi, yigil*, (vucudu|kollari|bacaklari) ~ (gevse*|sark*), goz(unu|lerini) ~ aca?miyor, (hamur|kulce|cuval|pacavra|olu) gibi, kendini (birakti|saldi), tepkisiz`),
     ],
     unless: compilePhrases('sabahlari zor uyan*, wake ~ in the mornings, sleeps through anything'),
@@ -96,7 +96,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'cluster*, in a row, every few seconds, again and again, one after (another|the other), over and over, batches, in sets, \\d+ times, art arda, arka arkaya, pes pese, ust uste, saniyede bir',
+        'cluster*, in a row, every few seconds, again and again, one after (another|the other), over and over, batches, in sets, defalarca, tekrar tekrar, \\d+ times, art arda, arka arkaya, pes pese, ust uste, saniyede bir',
       ),
     ],
   },
@@ -110,7 +110,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'soft (spot|bit|part|patch|area), top of (his|her) head, fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
+        'soft (spot|bit|part|patch|area), top of (his|her) head, tepesi, fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
       ),
     ],
   },

@@ -19,7 +19,7 @@ export const PARENT_RULES: RedFlagRule[] = [
         sesler duyuyorum, ses* bana ~ soyl*, bebe* ~ (seytan|cin|degistirildi*)`),
       compilePhrases(`(i might|i will|ill|i could|im going to|i may|i want* to|urge* to|i nearly|i almost|feel like|felt like|close to|thought* (of|about)|thinking (of|about)) (really |actually |just )?(hurt|harm|shak|shook|throw|threw|smother|hit|kill)* ${BABY},
         (bebeg*|ona|cocug*|ogluma|kizima) ~ zarar ver(mek|ecegim|ecekmisim|irim|ebilirim|meyi|me dusunce|esim)*, (sarsmak|firlatmak|bogmak|vurmak) (istiyorum|istedim|geliyor|geldi|geciyor|uzere*),
-        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza, (camdan|balkondan|duvara|yere) (atmak|firlatmak|atasim|atmayi|vurmak) ~ (geciyor|geliyor|istiyorum|dusun*), kendimden korkuyorum, (scared|afraid|frightened|terrified) (of )?what (i might|i could|i will|ill) do, dont trust myself`),
+        (sarsa|firlata|boga)(cagim|caktim|sim)*, (sarsmak|firlatmak|bogmak)tan kork*, elimden bir kaza, (camdan|balkondan|duvara|yere) (atmak|firlatmak|atasim|atmayi|vurmak) ~ (geciyor|geliyor|istiyorum|dusun*), kendimden korkuyorum, (scared|afraid|frightened|terrified) (of )?what (i might|i could|i will|ill) do, (window|balcony|stairs|bridge) ~ (thought|think*) (about|of) (letting go|dropping|jumping), (birakiverme|ativerme)* dusun*, dont trust myself`),
     ],
   },
   {

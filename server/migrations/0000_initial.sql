@@ -219,7 +219,7 @@ CREATE TABLE "records" (
 	"start_at" timestamp (3) with time zone,
 	"is_open_sleep" boolean NOT NULL,
 	"payload" "bytea" NOT NULL,
-	CONSTRAINT "records_baby_id_id_kind_pk" PRIMARY KEY("baby_id","id","kind")
+	CONSTRAINT "records_baby_id_kind_id_pk" PRIMARY KEY("baby_id","kind","id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -317,6 +317,6 @@ CREATE INDEX "photos_baby_id_id_index" ON "photos" USING btree ("baby_id","id");
 CREATE INDEX "quota_uses_user_id_expires_at_index" ON "quota_uses" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "invites_baby_id_index" ON "invites" USING btree ("baby_id");--> statement-breakpoint
 CREATE INDEX "invites_used_by_index" ON "invites" USING btree ("used_by");--> statement-breakpoint
-CREATE INDEX "records_baby_id_revision_index" ON "records" USING btree ("baby_id","revision");--> statement-breakpoint
-CREATE INDEX "records_baby_id_kind_start_at_index" ON "records" USING btree ("baby_id","kind","start_at");--> statement-breakpoint
+CREATE INDEX "records_baby_id_revision_index" ON "records" USING btree ("baby_id","revision") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "records_baby_id_kind_start_at_index" ON "records" USING btree ("baby_id","kind","start_at") WHERE start_at is not null;--> statement-breakpoint
 CREATE INDEX "records_open_sleep_index" ON "records" USING btree ("baby_id") WHERE is_open_sleep;

@@ -11,9 +11,10 @@ import type { BabyAccess } from '../babies/access';
 import { decryptRow, type RecordRow } from './recordRows';
 
 // `offset 0` keeps each subquery an index lookup per element, whatever the table statistics say.
-const BY_ID_QUERY = `
-  select found.* from unnest($2::text[]) as requested (id), lateral (
-    select kind, id, payload from records where baby_id = $1 and id = requested.id offset 0
+const BY_KEY_QUERY = `
+  select found.* from unnest($2::text[], $3::text[]) as requested (kind, id), lateral (
+    select kind, id, payload from records
+    where baby_id = $1 and kind = requested.kind and id = requested.id offset 0
   ) found`;
 
 const NEARBY_SLEEPS_QUERY = `
@@ -23,11 +24,13 @@ const NEARBY_SLEEPS_QUERY = `
     select kind, id, payload from records
     where baby_id = $1 and kind = 'careEvent'
       and start_at between requested.start_at - $3::interval and requested.start_at + $3::interval
-    offset 0
+    order by start_at offset 0
   ) found`;
 
-function listMergeTargetIds(entries: StoredChange[]): string[] {
-  return entries.flatMap(({ change: { record } }) => (record.deleted && record.mergedInto) || []);
+function listMergeTargetKeys(entries: StoredChange[]) {
+  return entries.flatMap(({ change: { kind, record } }) =>
+    record.deleted && record.mergedInto ? { kind, id: record.mergedInto } : [],
+  );
 }
 
 /** Loads every stored record that merging `changes` can read or modify. */
@@ -42,11 +45,15 @@ export async function loadRecordSet(
   }
 
   let entries: StoredChange[] = [];
-  let ids = changes.map(({ record }) => record.id);
-  while (ids.length > 0) {
-    const foundEntries = await queryEntries(BY_ID_QUERY, ids);
+  let keys = changes.map(({ kind, record }) => ({ kind, id: record.id }));
+  while (keys.length > 0) {
+    const foundEntries = await queryEntries(
+      BY_KEY_QUERY,
+      keys.map(({ kind }) => kind),
+      keys.map(({ id }) => id),
+    );
     entries = entries.concat(foundEntries);
-    ids = listMergeTargetIds(foundEntries);
+    keys = listMergeTargetKeys(foundEntries);
   }
 
   const sleeps = changes.flatMap((change) => toCareEvent(change) ?? []).filter(isSleep);

@@ -18,9 +18,15 @@ export const records = pgTable(
     payload: bytea().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.babyId, table.id, table.kind] }),
-    index().on(table.babyId, table.revision),
-    index().on(table.babyId, table.kind, table.startAt),
+    primaryKey({ columns: [table.babyId, table.kind, table.id] }),
+    // For a baby that is missing from the statistics, the planner expects one row and would take any
+    // index on baby_id. The predicates restrict each of these to the queries that it is meant for.
+    index()
+      .on(table.babyId, table.revision)
+      .where(sql`revision > 0`),
+    index()
+      .on(table.babyId, table.kind, table.startAt)
+      .where(sql`start_at is not null`),
     index('records_open_sleep_index')
       .on(table.babyId)
       .where(sql`is_open_sleep`),

@@ -1,4 +1,5 @@
 import type { BriefingSection } from '../briefing';
+import { getCorrectedAge } from '../correctedAge';
 import type { LogContext } from '../logFacts';
 import { getChecklistAge, listMilestones } from '../milestones';
 import type { Localized } from '../text';
@@ -11,6 +12,11 @@ const ALL_ACHIEVED: Passage = {
     tr: 'Bundan sonrası için en iyi rehber onun merakı. Edindiği bir beceriyi kaybederse doktorunuza söyleyin.',
     en: "From here, follow your child's curiosity. Tell your doctor if a skill is ever lost.",
   },
+};
+
+const CORRECTED_AGE_NOTE: Localized = {
+  tr: 'Bu yaşı beklenen doğum tarihinden sayın.',
+  en: 'Count that age from the due date.',
 };
 
 function describeTypicalAge(months: number): Localized {
@@ -26,6 +32,7 @@ function describeTypicalAge(months: number): Localized {
 
 /** Rotates daily through the unachieved milestones of the nearest checklist that has any. */
 export function createMilestoneSection({
+  baby,
   records,
   correctedAgeMonths,
   today,
@@ -43,5 +50,7 @@ export function createMilestoneSection({
       paragraphs: [ALL_ACHIEVED.text[language]],
     };
   const { title, ageMonths } = selectDailyItem(nearest, today);
-  return { type: 'milestone', title, paragraphs: [describeTypicalAge(ageMonths)[language]] };
+  const paragraphs = [describeTypicalAge(ageMonths)[language]];
+  if (getCorrectedAge(baby, today).isCorrected) paragraphs.push(CORRECTED_AGE_NOTE[language]);
+  return { type: 'milestone', title, paragraphs };
 }

@@ -19,7 +19,7 @@ import { VERDICTS, type Food, type Recipe, type Verdict } from './types';
 export interface Finding {
   verdict: Verdict;
   reason: Localized;
-  /** Absent when the finding is about the whole dish. */
+  /** Absent when the finding is about the whole dish or `reason` already names the food. */
   food?: Food;
 }
 
@@ -61,8 +61,13 @@ function listReactionFindings(food: Food, { triedFoods }: FoodProfile): Finding[
     if (food.isInfantMilk && triedFood !== food)
       return [{ verdict: 'caution', reason: describeInfantMilkRisk(triedFood), food }];
     const verdict = UNSPECIFIC_REACTIONS.includes(reaction) ? 'caution' : 'not_yet';
-    return [{ verdict, reason: describeReaction(triedFood, reaction), food }];
+    const reason = describeReaction(triedFood, reaction);
+    return [triedFood === food ? { verdict, reason } : { verdict, reason, food }];
   });
+}
+
+export function matchesAllergyOrReaction(food: Food, profile: FoodProfile): boolean {
+  return listAllergyFindings(food, profile).length + listReactionFindings(food, profile).length > 0;
 }
 
 function listAgeRuleFindings(food: Food, { ageMonths }: FoodProfile): Finding[] {

@@ -1,4 +1,4 @@
-import { assessFoods, assessRecipe } from './assess';
+import { assessFoods, assessRecipe, matchesAllergyOrReaction } from './assess';
 import { GUIDE_FOODS } from './foods';
 import { getReaction, type FoodProfile } from './profile';
 import { getRecipeMinAgeMonths, listRecipeFoods, RECIPES } from './recipeBook';
@@ -9,16 +9,20 @@ import type { FoodReaction } from '../records';
 export const FOOD_FILTERS = ['all', 'toTry', 'tried', 'allergens', 'notYet'] as const;
 export type FoodFilter = (typeof FOOD_FILTERS)[number];
 
-export interface GuideFood {
-  food: Food;
+export interface GuideStatus {
   verdict: Verdict;
+  minAgeMonths: number;
+  hasAllergyOrReaction: boolean;
+}
+
+export interface GuideFood extends GuideStatus {
+  food: Food;
   /** Null if the food has not been tried. */
   reaction: FoodReaction | null;
 }
 
-export interface GuideRecipe {
+export interface GuideRecipe extends GuideStatus {
   recipe: Recipe;
-  verdict: Verdict;
 }
 
 const FILTER_PREDICATES: Record<FoodFilter, (item: GuideFood) => boolean> = {
@@ -39,6 +43,8 @@ export function listGuideFoods(
     .map((food) => ({
       food,
       verdict: assessFoods([food], profile).verdict,
+      minAgeMonths: food.minAgeMonths,
+      hasAllergyOrReaction: matchesAllergyOrReaction(food, profile),
       reaction: getReaction(food, profile),
     }))
     .filter(FILTER_PREDICATES[filter]);
@@ -49,7 +55,14 @@ export function listGuideRecipes(profile: FoodProfile, query: string): GuideReci
   const recipes = query.trim()
     ? searchRecipes(query)
     : [...RECIPES].sort((a, b) => getRecipeMinAgeMonths(a) - getRecipeMinAgeMonths(b));
-  return recipes.map((recipe) => ({ recipe, verdict: assessRecipe(recipe, profile).verdict }));
+  return recipes.map((recipe) => ({
+    recipe,
+    verdict: assessRecipe(recipe, profile).verdict,
+    minAgeMonths: getRecipeMinAgeMonths(recipe),
+    hasAllergyOrReaction: listRecipeFoods(recipe).some((food) =>
+      matchesAllergyOrReaction(food, profile),
+    ),
+  }));
 }
 
 export function listRecipesWithFood(profile: FoodProfile, food: Food): GuideRecipe[] {

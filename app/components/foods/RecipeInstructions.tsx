@@ -1,12 +1,15 @@
 import { getFood, type Recipe } from '@aydede/core/foods';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, RowGroup, Text } from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Card, Icon, RowGroup, Text } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
 import { useLanguage } from '@/locales/i18n';
 
 export function RecipeInstructions({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation('foods');
   const language = useLanguage();
+  const navigation = useNavigation();
   return (
     <Card className="gap-2">
       <Text variant="heading" role="heading">
@@ -14,10 +17,18 @@ export function RecipeInstructions({ recipe }: { recipe: Recipe }) {
       </Text>
       <RowGroup>
         {recipe.ingredients.map(({ foodCode, quantity, unit }) => (
-          <View key={foodCode} className="flex-row flex-wrap justify-between gap-x-3 py-2">
-            <Text>{getFood(foodCode).name[language]}</Text>
-            <Text variant="strong">{t(`units.${unit}`, { quantity })}</Text>
-          </View>
+          <Pressable
+            key={foodCode}
+            role="button"
+            onPress={() => navigation.navigate('Food', { foodCode })}
+            className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-70"
+          >
+            <Text className="flex-1">{getFood(foodCode).name[language]}</Text>
+            <Text variant="strong" className="shrink">
+              {t(`units.${unit}`, { quantity })}
+            </Text>
+            <Icon name="chevron-forward" size={16} color={COLORS.muted} />
+          </Pressable>
         ))}
       </RowGroup>
       <Text variant="heading" role="heading">

@@ -1,19 +1,17 @@
-import { getRecipeMinAgeMonths, listRecipeAllergens, type GuideRecipe } from '@aydede/core/foods';
+import { listRecipeAllergens, type GuideRecipe } from '@aydede/core/foods';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/locales/i18n';
 import { CatalogueRow } from './CatalogueRow';
-import { formatMinAge } from './foodText';
+import { formatStatus } from './foodText';
 
-export function RecipeRow({ recipe, verdict }: GuideRecipe) {
-  const { t } = useTranslation('foods');
+export function RecipeRow({ recipe, ...status }: GuideRecipe) {
   const language = useLanguage();
   const navigation = useNavigation();
   return (
     <CatalogueRow
       name={recipe.name[language]}
-      verdict={verdict}
-      status={`${t(`verdicts.${verdict}`)} · ${formatMinAge(getRecipeMinAgeMonths(recipe))}`}
+      verdict={status.verdict}
+      status={formatStatus(status)}
       allergens={listRecipeAllergens(recipe)}
       onPress={() => navigation.navigate('Recipe', { recipeCode: recipe.code })}
     />

@@ -3,7 +3,7 @@ import { IconDisc, type IconName } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 
 const VERDICT_ICONS: Record<Verdict, { name: IconName; color: string }> = {
-  suitable: { name: 'checkmark', color: COLORS.diaper },
+  suitable: { name: 'thumbs-up', color: COLORS.diaper },
   caution: { name: 'alert', color: COLORS.feed },
   not_yet: { name: 'hand-left', color: COLORS.sleep },
 };

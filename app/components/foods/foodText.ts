@@ -1,4 +1,4 @@
-import { formatAllergens, type Allergen } from '@aydede/core/foods';
+import { formatAllergens, type Allergen, type GuideStatus } from '@aydede/core/foods';
 import type { FoodReaction } from '@aydede/core/records';
 import { getLanguage, i18n } from '@/locales/i18n';
 
@@ -10,9 +10,21 @@ export function formatMinAge(months: number): string {
     : i18n.t('foods:minAge.years', { years: months / 12 });
 }
 
-export function formatReaction(reaction: FoodReaction): string {
+function formatReaction(reaction: FoodReaction): string {
   if (reaction === 'none') return i18n.t('foods:triedSummary');
   return i18n.t('foods:reactionSummary', { reaction: i18n.t(`foods:reactions.${reaction}`) });
+}
+
+/** Formats the verdict with the main fact behind it. */
+export function formatStatus(
+  { verdict, minAgeMonths, hasAllergyOrReaction }: GuideStatus,
+  reaction: FoodReaction | null = null,
+): string {
+  const verdictText = i18n.t(`foods:verdicts.${verdict}`);
+  if (reaction) return `${verdictText} · ${formatReaction(reaction)}`;
+  // "Not yet" would suggest that a food to avoid at every age becomes suitable later.
+  if (minAgeMonths === Infinity) return formatMinAge(minAgeMonths);
+  return `${verdictText} · ${hasAllergyOrReaction ? i18n.t('foods:allergySummary') : formatMinAge(minAgeMonths)}`;
 }
 
 export function formatAllergenList(allergens: readonly Allergen[]): string {

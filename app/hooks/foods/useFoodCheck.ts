@@ -17,7 +17,7 @@ export function useFoodCheck(typedFood: string) {
   const { data, variables, error, mutateAsync, reset } = useMutation({
     mutationFn: (food: string) =>
       requestFoodCheck(account, { babyId, food, language: getLanguage() }),
-    onSuccess: quota.refreshQuota,
+    onSuccess: () => void quota.refreshQuota(),
   });
 
   useEffect(() => {

@@ -63,6 +63,7 @@ export const foods = {
     other: 'Something else',
   },
   reactionSummary: 'Reaction: {{reaction}}',
+  allergySummary: 'Allergy or reaction on record',
   triedSummary: 'Tried, no reaction',
   recipe: {
     title: 'Recipe',

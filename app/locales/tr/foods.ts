@@ -65,6 +65,7 @@ export const foods: typeof english = {
     other: 'Başka bir belirti',
   },
   reactionSummary: 'Tepki: {{reaction}}',
+  allergySummary: 'Kayıtlı alerji ya da tepki var',
   triedSummary: 'Denendi, tepki yok',
   recipe: {
     title: 'Tarif',

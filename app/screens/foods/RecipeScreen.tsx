@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { formatAllergenList, formatMinAge } from '@/components/foods/foodText';
 import { RecipeInstructions } from '@/components/foods/RecipeInstructions';
 import { VerdictCard } from '@/components/foods/VerdictCard';
+import { MedicalNotice } from '@/components/safety/MedicalNotice';
 import { Card, QueryFallback, Screen, Text } from '@/components/ui';
 import { useFoodProfile } from '@/hooks/foods/useFoodProfile';
 import { formatDuration } from '@/locales/format';
@@ -49,6 +50,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
         <QueryFallback query={pendingQuery} />
       )}
       <RecipeInstructions recipe={recipe} />
+      <MedicalNotice />
     </Screen>
   );
 }

@@ -29,6 +29,13 @@ test('a food with a reaction shows it and is not suitable', () => {
   });
 });
 
+test('a dish is flagged for a reaction to its ingredient', () => {
+  expect(listGuideFoods(profile, 'omelette', 'all')[0]).toMatchObject({
+    hasAllergyOrReaction: true,
+    reaction: null,
+  });
+});
+
 test('the tried filter lists only foods with a trial', () => {
   expect(listCodes('', 'tried')).toEqual(['pear', 'egg']);
 });

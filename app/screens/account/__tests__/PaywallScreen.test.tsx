@@ -1,6 +1,8 @@
 import { renderApp } from '@aydede/test/app/renderApp';
 import { expect, it } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import { PLAN_QUERY_KEY } from '@/data/account/queries';
+import { queryClient } from '@/data/queryClient';
 import { navigationRef } from '@/navigation/navigationRef';
 import { createStoreBilling } from '@/platform/account/storeBilling';
 
@@ -19,6 +21,8 @@ async function openPaywall({ stores = [], planState = FREE_PLAN }) {
     'GET /billing/stores': () => ({ stores }),
     'GET /me/usage': () => ({ explainer: Array(30).fill('2026-06-15T21:00:00.000Z') }),
   });
+  // The screen that opens the paywall has already loaded the plan.
+  queryClient.setQueryData(PLAN_QUERY_KEY, planState);
   act(() => navigationRef.navigate('Paywall', { quota: 'explainer' }));
   await screen.findByText('Available again at');
 }

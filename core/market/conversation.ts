@@ -12,7 +12,6 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 export const messagePageSchema = pageSchema.extend({ messages: z.array(messageSchema) });
-export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const unreadCountSchema = z.object({ unreadCount: z.number() });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;

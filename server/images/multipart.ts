@@ -7,9 +7,11 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { HttpError } from '../http/errors';
 import { enforceRateLimit } from '../rateLimits/rateLimit';
+import { UploadBudget } from './uploadBudget';
 
 const UPLOADS_PER_USER = { name: 'uploads-per-user', maxHits: 1000, windowMs: HOUR_MS };
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 16, fieldSize: 8192 };
+const MAX_BUFFERED_BYTES = 256 * 1024 * 1024;
 const MAX_REQUEST_BYTES = LIMITS.fileSize + LIMITS.fields * LIMITS.fieldSize;
 
 export const fileFieldSchema = z.object({
@@ -23,14 +25,21 @@ export const fileFieldSchema = z.object({
 const createFileTooLargeError = () =>
   new HttpError(413, 'image_too_large', `file must be at most ${MAX_UPLOAD_BYTES} bytes`);
 
-async function readParts(request: FastifyRequest): Promise<Record<string, unknown>> {
+async function readParts(
+  request: FastifyRequest,
+  budget: UploadBudget,
+): Promise<Record<string, unknown>> {
   if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES)
     throw createFileTooLargeError();
   const entries: [string, unknown][] = [];
   try {
-    for await (const part of request.parts())
-      entries.push([part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value]);
+    for await (const part of request.parts()) {
+      const value =
+        part.type === 'file' ? await budget.bufferStream(request, part.file) : part.value;
+      entries.push([part.fieldname, value]);
+    }
   } catch (error) {
+    if (error instanceof HttpError) throw error;
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       throw createFileTooLargeError();
     // The parser's own errors carry no status code and would be reported as 500.
@@ -51,9 +60,12 @@ export async function registerUploadRoutes(
 ): Promise<void> {
   await app.register(async (scope) => {
     await scope.register(multipart, { limits: LIMITS });
+    const budget = new UploadBudget(MAX_BUFFERED_BYTES);
+    // Unlike onResponse, onSend also runs after the client has disconnected.
+    scope.addHook('onSend', async (request) => budget.releaseRequest(request));
     scope.addHook('preValidation', async (request) => {
       await enforceRateLimit(context, UPLOADS_PER_USER, request.userId);
-      request.body = await readParts(request);
+      request.body = await readParts(request, budget);
     });
     registerRoutes(scope as App);
   });

@@ -16,7 +16,7 @@ const MAX_LISTINGS_PER_USER = 200;
 const isOwnListing = (sellerId: string, id: string) =>
   and(eq(listings.id, id), eq(listings.sellerId, sellerId));
 
-export function toListingColumns(
+function toListingColumns(
   context: ServerContext,
   id: string,
   { title, description, ...columns }: ListingDetails,

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { MAX_UPLOAD_BYTES } from '@aydede/core/photos';
 import { DAY_MS } from '@aydede/core/time';
@@ -156,6 +157,22 @@ describe('privacy', () => {
     const { body: photo } = await uploadPhoto(owner, baby);
     expect(await getUrlStatus(photo.url.replace('expires=', 'expires=1'))).toBe(403);
   });
+});
+
+it('releases the memory budget of uploads that disconnect midway', async () => {
+  const headers = {
+    authorization: `Bearer ${owner.session.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const bytes = Buffer.alloc(MAX_UPLOAD_BYTES);
+  for (let index = 0; index < 30; index++) {
+    const request = createRequest(`${server.url}/photos`, { method: 'POST', headers });
+    request.on('error', () => undefined);
+    request.write('--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    await new Promise((resolve) => request.write(bytes, resolve));
+    request.destroy();
+  }
+  expect((await uploadPhoto(owner, baby, { file: bytes })).body.code).toBe('invalid_image');
 });
 
 it('lets a co-carer edit the caption and the date', async () => {

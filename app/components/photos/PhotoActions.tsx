@@ -9,13 +9,15 @@ import { requestConfirmation } from '@/stores/dialog';
 import { useAccount } from '@/stores/session';
 import { showErrorToast, showToast } from '@/stores/toast';
 
+const SHARED_FILE = { fileName: 'aydede.jpg', mimeType: 'image/jpeg', headers: {} };
+
 export function PhotoActions({ photo }: { photo: DiaryPhoto }) {
   const { t } = useTranslation(['photos', 'common']);
   const navigation = useNavigation();
   const account = useAccount();
   const { id: photoId, caption, takenAt } = photo;
   const sharing = useMutation({
-    mutationFn: (url: string) => getServices().images.shareImage(url),
+    mutationFn: (url: string) => getServices().exportFiles.shareDownload({ ...SHARED_FILE, url }),
     onError: () => showToast({ message: t('viewer.shareFailed'), isError: true }),
   });
 

@@ -41,6 +41,7 @@ export class UploadQueue {
     return this.documents.getDocument(babyId, JPEG_KEY_PREFIX + id);
   }
 
+  /** Refused uploads are loaded as waiting, because the cause may have passed. */
   loadUploads(babyIds: string[]): Promise<void> {
     return this.runExclusively(async () => {
       const uploadsByBaby = await Promise.all(
@@ -48,7 +49,8 @@ export class UploadQueue {
           this.documents.listDocuments<PhotoUpload>(babyId, UPLOAD_KEY_PREFIX),
         ),
       );
-      this.store.setState({ uploads: uploadsByBaby.flat() });
+      const uploads = uploadsByBaby.flat().map(({ failureCode, ...upload }) => upload);
+      this.store.setState({ uploads });
     });
   }
 

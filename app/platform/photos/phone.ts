@@ -1,23 +1,30 @@
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { shareAsync } from 'expo-sharing';
+import { getPendingResultAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { createId } from '@/data/ids';
 import { pickAssets } from './pickAssets';
 import { resizeImage } from './resizeImage';
-import type { ImageService, PhotosServices } from './types';
-
-const JPEG_TYPE = 'image/jpeg';
+import type { ImageService, PhotosServices, PickedImage } from './types';
 
 /** The picker and the manipulator leave unencrypted copies in the cache directory. */
 function deleteCachedFile(uri: string): void {
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
 
+function toPickedImage({ uri, exif }: ImagePickerAsset): PickedImage {
+  return { uri, exifTime: exif?.DateTimeOriginal };
+}
+
 const images: ImageService = {
   async pickImages(origin, maxCount) {
     const assets = await pickAssets(origin, maxCount);
-    if (assets === 'denied') return assets;
-    return assets.map(({ uri, exif }) => ({ uri, exifTime: exif?.DateTimeOriginal }));
+    return assets === 'denied' ? assets : assets.map(toPickedImage);
+  },
+
+  async recoverImages() {
+    const result = await getPendingResultAsync();
+    const assets = result && 'assets' in result ? result.assets : null;
+    return assets?.map(toPickedImage) ?? [];
   },
 
   async encodeImage(uri) {
@@ -30,18 +37,11 @@ const images: ImageService = {
     const file = new File(Paths.cache, `${createId()}.jpg`);
     file.write(jpegBase64, { encoding: 'base64' });
     // React Native's FormData takes a file as `{ uri, name, type }` instead of a Blob.
-    const filePart = { uri: file.uri, name: file.name, type: JPEG_TYPE } as unknown as Blob;
+    const filePart = { uri: file.uri, name: file.name, type: 'image/jpeg' } as unknown as Blob;
     return sendFile(filePart).finally(() => file.delete());
   },
 
   clearCache: () => Image.clearDiskCache(),
-
-  async shareImage(url) {
-    // The receiving app can read the file after the sheet closes, so the next share replaces it.
-    const destination = new File(Paths.cache, 'aydede.jpg');
-    const { uri } = await File.downloadFileAsync(url, destination, { idempotent: true });
-    await shareAsync(uri, { mimeType: JPEG_TYPE, UTI: 'public.jpeg' });
-  },
 };
 
 export function createPhotosServices(): PhotosServices {

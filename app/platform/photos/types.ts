@@ -16,6 +16,8 @@ export interface EncodedImage extends ImageSize {
 export interface ImageService {
   /** Resolves to an empty list if the user cancels. */
   pickImages(origin: ImageOrigin, maxCount: number): Promise<PickedImage[] | 'denied'>;
+  /** Returns, once, the images that were picked while Android destroyed the app's activity. */
+  recoverImages(): Promise<PickedImage[]>;
   /** Resizes a picked image for upload; rejects if the file is not an image. */
   encodeImage(uri: string): Promise<EncodedImage>;
   /** Calls `sendFile` with a value for `FormData.append`, which is valid until that call settles. */
@@ -23,7 +25,6 @@ export interface ImageService {
     jpegBase64: string,
     sendFile: (file: Blob) => Promise<Result>,
   ): Promise<Result>;
-  shareImage(url: string): Promise<void>;
   clearCache(): Promise<unknown>;
 }
 

@@ -29,6 +29,8 @@ const browserImages: ImageService = {
     return Promise.all(assets.map(async ({ uri }) => ({ uri, exifTime: await readExifTime(uri) })));
   },
 
+  recoverImages: async () => [],
+
   async encodeImage(uri) {
     const blob = await fetchBlob(uri);
     const isHeic = (await blob.slice(4, 11).text()) === 'ftyphei';
@@ -40,11 +42,6 @@ const browserImages: ImageService = {
 
   // A page cannot clear the browser's HTTP cache.
   clearCache: async () => undefined,
-
-  async shareImage(url) {
-    const href = URL.createObjectURL(await fetchBlob(url));
-    Object.assign(document.createElement('a'), { href, download: 'aydede.jpg' }).click();
-  },
 };
 
 export function createDevPhotosServices(): PhotosServices {

@@ -2,6 +2,7 @@ export function createFakePhotosServices(overrides = {}) {
   return {
     images: {
       pickImages: async () => [{ uri: 'file:///picked.jpg' }],
+      recoverImages: async () => [],
       encodeImage: async () => ({
         width: 1536,
         height: 2048,
@@ -9,7 +10,6 @@ export function createFakePhotosServices(overrides = {}) {
         thumbnailBase64: 'AAAA',
       }),
       withUploadFile: (jpegBase64, sendFile) => sendFile(jpegBase64),
-      shareImage: async () => undefined,
       clearCache: async () => undefined,
       ...overrides,
     },

@@ -7,7 +7,7 @@ const INGESTION = `swallow*, ate, eaten, (was|been) eating, drank, drunk, gulp*,
   yut*, ic(ti|mis|erken|iver|ip)*, ye(di|mis|rken)*, yala*, cigne*, isir(di|mis)*, emmis, tadina bak*, agzin(a|da)*, yudum*, agzi ~ kokuyor, elinde ~ (buldum|yakaladim|gordum)`;
 const MISSING = `missing, (is|are|has|have|ones) gone, disappeared, vanished, lost, nowhere, no longer there, (isnt|not) there, unaccounted, ${CANNOT} find, empty,
   kayip, kayboldu, eksik, bulami*, bulamad*, (yerinde|ortada|biri|tanesi) yok, bosalmis, bosalt*`;
-const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, magnet*, water bead*, orbeez, (round|little|small|flat) ~ silver (thing|disc),
+const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, magnet*, water bead*, orbeez, (round|little|small|flat) ~ silver (thing|disc)*,
   pil, pil(i|in|ler)*, miknatis*, manyetik*, su (boncu|maymun)*`;
 const POISON = `bleach, detergent, (laundry|washing|dishwasher|tide|washing up) (pod|capsule|tab|liquid|powder)*, cleaner, cleaning (product|spray|fluid|liquid|stuff)*, disinfectant, softener, toilet (block|gel|duck),
   under the sink, air freshener, diffuser, chemical*, poison, pesticide, (weed|ant|rat|bug) (killer|bait|spray), slug pellets, antifreeze, screen ?wash, caustic, acid, drain (unblocker|opener), polish, hair dye, fertili[sz]er, camphor, vicks, viks*, kostik*, asit*, sac boya*, gubre*, petrol, paraffin, paint thinner, white spirit, lighter fluid, glue,

@@ -26,7 +26,7 @@ export const INJURY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`(went|slipped|slid|was|been|gone|head) under*, submerged, face down, fell in*, floating, pulled (him|her) out,
-      (suya|havuza|denize|kovaya|kuvete|legene) (dustu|batti|dusmus|gomul|daldi)*, suyun (altinda|altina|icine|dibine)`),
+      (suya|havuza|denize|kovaya|kuvete|legene) (dustu|batti|dusmus|gomul|daldi)*, suyun (altin|icine|dibin)*, (yuzu|basi|kafasi|agzi) ~ (suyun icinde|suda|suya gomul)*, (face|head|mouth) ~ (underwater|in the water)`),
     ],
     context: [
       compilePhrases(

@@ -12,7 +12,7 @@ const LOOK_ALIKES = compilePhrases(`
   (blue|bluish|purple|grey) (hands|feet|eyes|cup|toy|blanket|veins?), nipples? (are |is )?(\\w+ and )?bleeding, floppy (larynx|ears?|hat|toy), (on|over) everything,
   (watch*|on|plays with|with) (the|a|his|her) tablet, teething tablets, what (temperature )?(counts as|is) a fever, expect a fever, fever (medicine|reducer),
   (seizure|convulsion|fit|jaundice) ${DISTANT_PAST}(?!.+ (again|another|same)), (i am|im|i feel|i get) (so |really |very )?(sleepy|drowsy|lethargic|weak),
-  (ofke|sinir|aglama|gaz|kolik|gulme) nobet*, nobet(te|ci|lese)*, (banka|para) havale*, havale (yap|gonder|ile|ucret)*, \\w+(y[ae]|[iu]n[ae]|l[ae]r[ae]) bayildi,
+  (ofke|sinir|aglama|gaz|kolik|gulme) nobet*, nobet(te|ci|lese)*, nobet tutuyor(um|uz), (banka|para) havale*, havale (yap|gonder|ile|ucret)*, \\w+(y[ae]|[iu]n[ae]|l[ae]r[ae]) bayildi,
   (gobe\\w+|bagi) (dun |bugun |kendiliginden |yeni )?dustu*, (ates|kilo|persentil)\\w* (\\d\\S* )?(\\w+ )?dustu*, \\d+ [dt][ae]n (\\d+ \\w+ )?dustu*, (uyku|ogun|gunde)\\w* \\w+ dustu*, ates dusurucu*,
   (elleri|ayaklari) (ve |ayaklari |bazen |hep |biraz |soguk |hafif ){0,4}(mor|morumsu|morar*|mosmor), (dizi|yeri|alni|dusunce) (biraz )?morardi,
   green(?= (poo|stool|diarrhea|snot)), yesil(?= (kaka|ishal|sumuk)), purple in the face ~ (push|strain|poo)*, i (drank|had) (a glass of |a |some )?(wine|beer|alcohol), (alkol|raki|sigara) (ictim|iciyorum),

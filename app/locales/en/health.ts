@@ -54,6 +54,7 @@ export const health = {
     empty: 'Add the next check-up, and Aydede will remind you.',
     upcoming: 'Upcoming',
     past: 'Past',
+    showEarlier: 'Show earlier appointments',
     add: 'Add an appointment',
     edit: 'Edit appointment',
     doctor: 'Doctor',

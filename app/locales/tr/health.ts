@@ -56,6 +56,7 @@ export const health: typeof english = {
     empty: 'Sıradaki kontrolü ekleyin, Aydede size hatırlatsın.',
     upcoming: 'Yaklaşanlar',
     past: 'Geçmiş',
+    showEarlier: 'Daha eski randevuları göster',
     add: 'Randevu ekle',
     edit: 'Randevuyu düzenle',
     doctor: 'Doktor',

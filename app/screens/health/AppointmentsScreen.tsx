@@ -1,5 +1,6 @@
 import type { Appointment } from '@aydede/core/records';
 import { getLocalDate } from '@aydede/core/time';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimelineRow } from '@/components/care/TimelineRow';
 import { PermissionNotice } from '@/components/health/PermissionNotice';
@@ -13,11 +14,14 @@ import { formatDate, formatRelativeDate, formatTime } from '@/locales/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useBaby } from '@/stores/babies';
 
+const PAST_PAGE_SIZE = 10;
+
 export function AppointmentsScreen({ navigation }: ScreenProps<'Appointments'>) {
   const { t } = useTranslation('health');
   const { timeZone } = useBaby();
   const today = useToday(timeZone);
   const { query, appointments } = useAppointments();
+  const [pastRowCount, setPastRowCount] = useState(PAST_PAGE_SIZE);
 
   function renderAppointment({ id, at, doctor, note }: Appointment) {
     const date = getLocalDate(Date.parse(at), timeZone);
@@ -56,8 +60,15 @@ export function AppointmentsScreen({ navigation }: ScreenProps<'Appointments'>) 
       />
       {appointments && appointments.upcoming.length > 0 && <PermissionNotice />}
       <SectionCard title={t('appointments.past')}>
-        {appointments?.past.map(renderAppointment)}
+        {appointments?.past.slice(0, pastRowCount).map(renderAppointment)}
       </SectionCard>
+      {appointments && appointments.past.length > pastRowCount && (
+        <Button
+          variant="plain"
+          label={t('appointments.showEarlier')}
+          onPress={() => setPastRowCount(pastRowCount + PAST_PAGE_SIZE)}
+        />
+      )}
     </Screen>
   );
 }

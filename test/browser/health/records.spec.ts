@@ -67,6 +67,17 @@ test("an appointment's reminder follows its creation, edit and deletion", async 
   await expectReminders([]);
 });
 
+test('past appointments are listed ten at a time', async ({ server, openPhone }) => {
+  const { owner, baby } = await server.createFamily();
+  const appointment = { doctor: 'Dr. Demir', at: getInstant('10:00', -3), remindMinutes: 0 };
+  await server.seedRecords(owner, baby, 'appointment', Array(12).fill(appointment));
+  const page = await openPhone({ user: owner });
+  await openHealthScreen(page, 'Appointments');
+  await expect(getButton(page, /^Dr. Demir/)).toHaveCount(10);
+  await tapButton(page, 'Show earlier appointments');
+  await expect(getButton(page, /^Dr. Demir/)).toHaveCount(12);
+});
+
 test('an allergy is saved only with a severity', async ({ server, openPhone }) => {
   const page = await openScreen({ server, openPhone }, 'Allergies and medicines');
   await tapTab(page, 'Allergies');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createIssue, createTextSchema, dateSchema } from '../fields';
 import { addDaysToDate } from '../time';
 
-export const PERIOD_DAY_COUNTS = [7, 14, 30, 90];
+export const PERIOD_DAY_COUNTS = [14, 30, 90];
 export const DEFAULT_PERIOD_DAY_COUNT = 14;
 
 // These limits let the questions always print in full.

@@ -31,7 +31,7 @@ function CategoryCount({ category, count }: { category: ImportCategory; count?: 
   if (!count) return null;
   const { icon, color } = CATEGORY_APPEARANCE[category];
   return (
-    <View accessible testID="import-count" className="flex-row items-center gap-3">
+    <View accessible className="flex-row items-center gap-3">
       <IconDisc name={icon} color={color} size={28} />
       <Text className="flex-1">{t(`categories.${category}`)}</Text>
       <Text variant="mono">{t('count', { count })}</Text>

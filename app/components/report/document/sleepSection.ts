@@ -27,7 +27,12 @@ function renderChart({ baby, chartDays, feeds, feeding }: Report): Html {
     ${chart.feedMarks.map(({ x, y }) => html`<circle class="feed" cx="${x}" cy="${y}" r="3.4" />`)}
     ${chart.rows.map(({ day, centerY }) => {
       const sleepTotal = day.isLogged ? formatDuration(day.totalMs) : '–';
+      const unloggedLine = html`<path
+        class="grid"
+        d="M${chart.plot.x} ${centerY}h${chart.plot.width}"
+      />`;
       return html`<g class="day">
+        ${day.isLogged ? '' : unloggedLine}
         ${renderLabel(formatDate(day.date, 'short'), 0, centerY)}
         ${renderLabel(sleepTotal, SLEEP_TOTAL_X, centerY, 'end')}
         ${renderLabel(String(feedCounts.get(day.date) || '–'), CONTENT_WIDTH, centerY, 'end')}

@@ -1,6 +1,8 @@
 import { getRecordKey, MAX_NOTE_LENGTH, type DraftChange } from '../records';
-import type { FileContents, ImportChild, ImportEntry, SkippedRow } from './types';
+import type { FileContents, ImportChild, ImportEntry, ReportProgress, SkippedRow } from './types';
 import { toNameKey } from './values/keywords';
+
+const ENTRIES_PER_PROGRESS_REPORT = 5000;
 
 const isIdentified = ({ sourceId, profile }: ImportChild) => Boolean(sourceId || profile.name);
 
@@ -49,10 +51,11 @@ function mergeNotes(kept: DraftChange['record'], duplicate: DraftChange['record'
   if (note && note.length <= MAX_NOTE_LENGTH) Object.assign(kept, { note });
 }
 
-function removeDuplicates(child: ImportChild): SkippedRow[] {
+async function removeDuplicates(child: ImportChild, reportProgress: ReportProgress): Promise<SkippedRow[]> {
   const entriesByKey = new Map<string, ImportEntry>();
   const duplicateRows: SkippedRow[] = [];
-  for (const entry of child.entries) {
+  for (const [index, entry] of child.entries.entries()) {
+    if (index % ENTRIES_PER_PROGRESS_REPORT === 0) await reportProgress(1);
     const { change, fileName, rowNumber } = entry;
     const key = getRecordKey(change.kind, change.record.id);
     const keptEntry = entriesByKey.get(key);
@@ -68,10 +71,10 @@ function removeDuplicates(child: ImportChild): SkippedRow[] {
 }
 
 /** Combines `files` into one list of distinct records per child. */
-export function mergeFiles(files: readonly FileContents[]) {
+export async function mergeFiles(files: readonly FileContents[], reportProgress: ReportProgress) {
   const apps = [...new Set(files.map(({ app }) => app))];
   const children = apps.flatMap((app) => groupChildren(files.filter((file) => file.app === app)));
-  const duplicateRows = children.flatMap(removeDuplicates);
-  const skippedRows = files.flatMap((file) => file.skippedRows).concat(duplicateRows);
-  return { apps, children, skippedRows };
+  const skippedRowLists = files.map((file) => file.skippedRows);
+  for (const child of children) skippedRowLists.push(await removeDuplicates(child, reportProgress));
+  return { apps, children, skippedRows: skippedRowLists.flat() };
 }

@@ -53,5 +53,5 @@ export async function readFiles(
       refusedFiles.push({ fileName: file.name, reason: error.reason, detail: error.detail });
     }
   }
-  return { ...mergeFiles(fileContents), refusedFiles };
+  return { ...(await mergeFiles(fileContents, reportProgress)), refusedFiles };
 }

@@ -22,9 +22,10 @@ async function pickFiles(): Promise<PickedFile[]> {
 
 async function sharePdf(html: string, fileName: string): Promise<void> {
   // The receiving app can read the file after the sheet closes, so it stays until the next report.
-  const outputDirectory = new Directory(Paths.cache, 'reports');
+  // The `exports` directory is also deleted whenever a session starts or ends.
+  const outputDirectory = new Directory(Paths.cache, 'exports', 'reports');
   if (outputDirectory.exists) outputDirectory.delete();
-  outputDirectory.create();
+  outputDirectory.create({ intermediates: true });
 
   const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
   const outputFile = new File(outputDirectory, fileName);

@@ -51,7 +51,10 @@ function mergeNotes(kept: DraftChange['record'], duplicate: DraftChange['record'
   if (note && note.length <= MAX_NOTE_LENGTH) Object.assign(kept, { note });
 }
 
-async function removeDuplicates(child: ImportChild, reportProgress: ReportProgress): Promise<SkippedRow[]> {
+async function removeDuplicates(
+  child: ImportChild,
+  reportProgress: ReportProgress,
+): Promise<SkippedRow[]> {
   const entriesByKey = new Map<string, ImportEntry>();
   const duplicateRows: SkippedRow[] = [];
   for (const [index, entry] of child.entries.entries()) {

@@ -1,12 +1,20 @@
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { DAY_MS, toInstant } from './units';
+import { DAY_MS } from './units';
 
 // Calendar dates are `YYYY-MM-DD` strings, so they read the same in every time zone.
 
+/** Returns the UTC date of `epochMs`; several times faster than slicing `toISOString`. */
+export function toUtcDate(epochMs: number): string {
+  const date = new Date(epochMs);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${date.getUTCFullYear()}-${month}-${day}`;
+}
+
 export function addDaysToDate(date: string, dayCount: number): string {
-  return toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */

@@ -1,4 +1,4 @@
-import { addDaysToDate } from './calendar';
+import { addDaysToDate, toUtcDate } from './calendar';
 import type { Interval } from './intervals';
 import { DAY_MS, MINUTE_MS, toInstant } from './units';
 import { getOffsetMs } from './utcOffset';
@@ -9,7 +9,7 @@ function toWallClockMs(epochMs: number, timeZone: string): number {
 
 /** Returns the `YYYY-MM-DD` date of `epochMs` in `timeZone`. */
 export function getLocalDate(epochMs: number, timeZone: string): string {
-  return toInstant(toWallClockMs(epochMs, timeZone)).slice(0, 10);
+  return toUtcDate(toWallClockMs(epochMs, timeZone));
 }
 
 /** Returns the `HH:mm` time of `epochMs` in `timeZone`. */

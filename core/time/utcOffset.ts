@@ -1,25 +1,42 @@
 import { DAY_MS, MINUTE_MS } from './units';
 
-const MAX_CACHE_SIZE = 20_000;
+const MAX_CACHED_DAYS = 20_000;
+const MAX_CACHED_ZONES = 50;
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
-const dayOffsetCache = new Map<string, number>();
+const dayOffsetsByZone = new Map<string, Map<number, number>>();
+
+/** Returns the cached value of `key`, creating it if needed. A full `cache` is cleared first. */
+function getOrCreate<Key, Value>(
+  cache: Map<Key, Value>,
+  maxSize: number,
+  key: Key,
+  createValue: () => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    if (cache.size >= maxSize) cache.clear();
+    value = createValue();
+    cache.set(key, value);
+  }
+  return value;
+}
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  // Zone names are case-insensitive, so lowercasing bounds the cache.
-  const cacheKey = timeZone.toLowerCase();
-  const formatter =
-    formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-  formatterCache.set(cacheKey, formatter);
-  return formatter;
+  return getOrCreate(
+    formatterCache,
+    MAX_CACHED_ZONES,
+    timeZone,
+    () =>
+      new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        hour12: false,
+        year: 'numeric',
+        month: 'numeric',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: 'numeric',
+      }),
+  );
 }
 
 /**
@@ -36,14 +53,15 @@ function queryOffsetMs(epochMs: number, timeZone: string): number {
 }
 
 function getDayStartOffsetMs(dayIndex: number, timeZone: string): number {
-  const cacheKey = `${timeZone}/${dayIndex}`;
-  let offsetMs = dayOffsetCache.get(cacheKey);
-  if (offsetMs === undefined) {
-    if (dayOffsetCache.size >= MAX_CACHE_SIZE) dayOffsetCache.clear();
-    offsetMs = queryOffsetMs(dayIndex * DAY_MS, timeZone);
-    dayOffsetCache.set(cacheKey, offsetMs);
-  }
-  return offsetMs;
+  const dayOffsets = getOrCreate(
+    dayOffsetsByZone,
+    MAX_CACHED_ZONES,
+    timeZone,
+    () => new Map<number, number>(),
+  );
+  return getOrCreate(dayOffsets, MAX_CACHED_DAYS, dayIndex, () =>
+    queryOffsetMs(dayIndex * DAY_MS, timeZone),
+  );
 }
 
 /** `Intl` calls are slow, so only a UTC day with a transition is queried per instant. */

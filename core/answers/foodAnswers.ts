@@ -40,13 +40,13 @@ export function answerFoodQuestion({ text, message, context, topics }: Inquiry):
   const { baby, today, records, language } = context;
   const dish = findDish(message);
   if (!dish || OTHER_TOPIC_IDS.includes(topics[0]?.id ?? '')) return null;
-  const listFoodNames = (source: string) =>
-    findFoodsInText(source, detectLanguage(message, language)).flatMap(({ category, name }) =>
-      category ? name[language] : [],
-    );
-  if (listFoodNames(dish).length === 0) return null;
-  // A food outside the captured dish counts too, as in "Can she have yogurt? With honey."
-  const checkedText = [dish, ...listFoodNames(text)].join(', ');
+  const listFoods = (source: string) => findFoodsInText(source, detectLanguage(message, language));
+  if (!listFoods(dish).some(({ category }) => category)) return null;
+  // A food or a risk outside the captured dish counts too, as in "Can she have yogurt? With honey."
+  const otherFoodNames = listFoods(text).flatMap(({ category, rules, name }) =>
+    category || rules.length > 0 ? name[language] : [],
+  );
+  const checkedText = [dish, ...otherFoodNames].join(', ');
   const profile = createFoodProfile(baby, today, {
     allergies: records.allergy,
     trials: records.foodTrial,

@@ -71,7 +71,14 @@ export function analyzeQuestion(
   // A suggestion is a topic's title, which names symptoms without reporting them.
   const suggestedTopic = findTopicByTitle(text);
   if (suggestedTopic && previousTurn?.topicIds.includes(suggestedTopic.id)) {
-    return { text, message, context, facts, redFlag: null, topics: [suggestedTopic] };
+    return {
+      text,
+      message,
+      context,
+      facts,
+      redFlag: assessLoggedTemperature(context),
+      topics: [suggestedTopic],
+    };
   }
   let topics = rankTopics(text, context, facts);
   if (previousTurn && topics.length === 0 && isContinuation(message)) {

@@ -26,6 +26,13 @@ const AGE_RULES = {
       en: 'Not as a drink before 12 months: it leads to iron deficiency and strains the kidneys. In cooking it is fine from 6 months.',
     },
   },
+  homemadeFormula: {
+    minAgeMonths: Infinity,
+    reason: {
+      tr: 'Anne sütünün ya da hazır mamanın yerine verilmez: tuz ve besin dengesi bebeği ciddi biçimde hasta edebilir.',
+      en: 'Never use it in place of breast milk or shop-bought formula: its salts and nutrients can make a baby seriously ill.',
+    },
+  },
   plantDrink: {
     minAgeMonths: 12,
     reason: {
@@ -75,7 +82,7 @@ const AGE_RULES = {
     minAgeMonths: Infinity,
     reason: {
       tr: 'Sütün yerini alır ve sarılığı iyileştirmez; verilmez.',
-      en: 'Do not give it: it displaces milk and does not treat jaundice.',
+      en: 'Do not give it: it reduces feeding and is no cure for jaundice.',
     },
   },
   pekmez: {
@@ -114,7 +121,7 @@ const AGE_RULES = {
     cautionUntilMonths: Infinity,
     reason: {
       tr: 'Bitki çayları bebeklere uygun değildir: sütün yerini alır ve etkisinin gücü bilinmez.',
-      en: 'Herbal teas are not for babies: they displace milk and their strength is unknown.',
+      en: 'Herbal teas are not for babies: they leave less room for milk and vary in strength.',
     },
   },
   chilli: {
@@ -167,7 +174,7 @@ const AGE_RULES = {
     cautionUntilMonths: Infinity,
     reason: {
       tr: 'İşlenmiş et tuzludur ve boğulma riski taşır: 2 yaşından önce verilmez, sonrasında nadiren.',
-      en: 'Processed meat is salty and a choking risk: none before age 2, and rarely after that.',
+      en: 'It is high in salt and easy to choke on: none before age 2, and rarely after that.',
     },
   },
   liver: {

@@ -89,11 +89,22 @@ export function listSolidsFindings({ ageMonths, correctedAgeMonths }: FoodProfil
 }
 
 function listNewAllergenFindings(foods: Food[], profile: FoodProfile): Finding[] {
-  const isTried = (allergen: Allergen) =>
-    profile.triedFoods.some(({ food }) => food.allergens.includes(allergen));
-  const newAllergens = [...new Set(foods.flatMap(({ allergens }) => allergens))].filter(
-    (allergen) => !isTried(allergen),
-  );
+  // A mixed dish may have lacked the allergen, and one tree nut says nothing about another.
+  const isTried = (food: Food, allergen: Allergen) =>
+    profile.triedFoods.some(({ food: triedFood }) => {
+      if (food.componentCodes.includes(triedFood.code))
+        return triedFood.allergens.includes(allergen);
+      return (
+        allergen !== 'treeNut' &&
+        triedFood.allergens.length === 1 &&
+        triedFood.allergens[0] === allergen
+      );
+    });
+  const newAllergens = [
+    ...new Set(
+      foods.flatMap((food) => food.allergens.filter((allergen) => !isTried(food, allergen))),
+    ),
+  ];
   if (newAllergens.length === 0 || profile.ageMonths >= ALLERGEN_INTRODUCTION_END_MONTHS) return [];
   const hasFoodAllergy = profile.allergies.some((allergy) => allergy.foods.length > 0);
   return hasFoodAllergy

@@ -56,8 +56,22 @@ function parseClause(terms: Term[]): Dish {
   };
 }
 
+/** Joins a clause that names no food to the one before it, as in "egg, runny". */
+function attachPreparations(clauses: Term[][]): Term[][] {
+  const joinedClauses: Term[][] = [];
+  for (const terms of clauses.filter((clause) => clause.length > 0)) {
+    const isPreparation =
+      terms.some(({ type }) => type === 'raw' || type === 'whole') &&
+      !terms.some(({ food }) => food);
+    const previousTerms = joinedClauses.at(-1);
+    if (isPreparation && previousTerms) previousTerms.push(...terms);
+    else joinedClauses.push([...terms]);
+  }
+  return joinedClauses;
+}
+
 export function parseDish(text: string, language: Language): Dish {
-  const clauses = parseClauses(text, language).map(parseClause);
+  const clauses = attachPreparations(parseClauses(text, language)).map(parseClause);
   return {
     foods: [...new Set(clauses.flatMap(({ foods }) => foods))],
     unknownWords: [...new Set(clauses.flatMap(({ unknownWords }) => unknownWords))],

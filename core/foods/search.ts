@@ -73,10 +73,18 @@ export function searchRecipes(query: string): Recipe[] {
     .map(({ id }) => getRecipe(id));
 }
 
-/** Finds the food whose whole name is at most one edit away from `word`. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
+  );
+}
+
+/** Finds the food whose whole name is one edit or one transposition away from `word`. */
 export function findMisspelledFood(word: string): Food | undefined {
+  const queries = [word, { queries: listTranspositions(word), fuzzy: false }];
   const match = getFoodIndex()
-    .search(word, { prefix: false, fields: ['name'] })
+    .search({ queries }, { combineWith: 'OR', prefix: false, fields: ['name'] })
     .find(({ id, terms }) =>
       Object.values(getFood(id).name).some((name) => terms.includes(normalizeForSearch(name))),
     );

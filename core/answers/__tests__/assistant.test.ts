@@ -138,3 +138,36 @@ describe('conversations', () => {
     expect(openedIds).toEqual(previousTurn.topicIds);
   });
 });
+
+it.each(['How many ml of Calpol has she had today?', 'bugün kaç ml calpol içti'])(
+  'answers "%s" from the doses, not the feeds',
+  (text) => {
+    const { answer } = sendMessages([text], RECORDS);
+    expect(answer).toContain('08:10');
+    expect(answer).not.toContain('120');
+  },
+);
+
+it.each(['Can I give her egg? Runny.', 'can she eat grapes, whole?'])(
+  'keeps the preparation in "%s"',
+  (text) => {
+    expect(sendMessages([text], { ageDays: 280 }).answer).toMatch(/^Not yet/);
+  },
+);
+
+it.each(['Can she have aspirin?', '7 kilo bebeğe kaç ml calpol'])(
+  'answers "%s" with the medicines topic',
+  (text) => {
+    expect(sendMessages([text]).topicIds[0]).toBe('medicines');
+  },
+);
+
+it('keeps a logged fever urgent when a suggested topic is chosen', () => {
+  const log = createBabyLog({
+    ageDays: 30,
+    temperature: [{ at: getLogInstant('10:00'), celsius: 38.6 }],
+  });
+  const [topic] = TOPICS;
+  const previousTurn = { text: '', redFlag: null, topicIds: [topic.id] };
+  expect(analyzeQuestion(topic.en.title, log, 'en', previousTurn).redFlag).not.toBeNull();
+});

@@ -45,6 +45,8 @@ const NO_RECORDS = {
 
 interface RecordQuestion {
   pattern: RegExp;
+  /** Words that make the message a different question. */
+  exclusion?: RegExp;
   /** Each returns one sentence without its period, or nothing when the records do not tell. */
   describers: ((context: LogContext, periodName: PeriodName) => string | null | undefined)[];
 }
@@ -52,11 +54,17 @@ interface RecordQuestion {
 const WHEN = '(when|what time|how long ago)';
 const WHEN_TURKISH = '(ne zaman*|kacta*)';
 
+const MEDICINE =
+  '(medic|calpol|paracetamol|parasetamol|parol|ibuprofen|nurofen|tylenol|dolven|antibi|vitamin|syrup|suru[pb]|ilac|damla|drops|dose|doz)*';
+
 const RECORD_QUESTIONS: RecordQuestion[] = [
   {
     pattern:
       compilePhrases(`(next|upcoming) (vaccin|jab|shot|immuni)*, (when is|when are|which|what|any) ~ (vaccin|jab|shot)* ~ (due|next|overdue), when (is|are) ~ (vaccin|jab|shot)*,
       (sonraki|siradaki|gelecek) asi*, asi(si|miz|lari)? ${WHEN_TURKISH}, hangi asi* ~ (var|kaldi|olacak|sirada)`),
+    exclusion: compilePhrases(
+      'last, son, rota*, mmr, kkk, bcg, verem*, hep*, mening*, menenjit*, flu, grip*, measles, kizamik*, polio, chickenpox, su ?cice*, pneumo*, zaturre*',
+    ),
     describers: [describeNextVaccine, describeOverdueVaccines],
   },
   {
@@ -76,6 +84,7 @@ const RECORD_QUESTIONS: RecordQuestion[] = [
     pattern: compilePhrases(
       `how ~ (sleep|wake|was) ~ last night, ${WHEN} ~ (bed|asleep) last night, dun gece ~ (kac*|nasil*|ne kadar)`,
     ),
+    exclusion: compilePhrases('ates*, derece*, emdi*, bez*, kaka*'),
     describers: [describeLastNight],
   },
   {
@@ -94,12 +103,14 @@ const RECORD_QUESTIONS: RecordQuestion[] = [
     pattern:
       compilePhrases(`${WHEN} ~ last (feed|fed|eat|ate|bottle|nurs*|breastfe*|meal), ${WHEN} did ~ (feed|eat|nurse), which (side|breast) ~ last,
       son ~ ${WHEN_TURKISH} ~ (emdi|emzirdim|yedi|beslendi|icti), son (besle|emzir|ogun|mama)\\w* ${WHEN_TURKISH}, son hangi (taraf|meme|gog)*`),
+    exclusion: compilePhrases(MEDICINE),
     describers: [describeLastFeed],
   },
   {
     pattern:
       compilePhrases(`how (many|much) (feeds|bottles|ml|milk|formula) ~ (today|yesterday|week|had), how (much|often|many times) (did|has) ~ (eat*|feed|fed|drink|drunk|nurs*|breastfe*),
       (kac|ne kadar) ~ (emdi|emzirdim|yedi|beslendi|icti)`),
+    exclusion: compilePhrases(`${MEDICINE}, water, su`),
     describers: [describeFeedTotal],
   },
   {
@@ -130,8 +141,8 @@ const RECORD_QUESTIONS: RecordQuestion[] = [
   },
   {
     pattern:
-      compilePhrases(`${WHEN} ~ last ~ (dose|medicine|calpol|paracetamol|ibuprofen|vitamin), (what|which) medic* is, did (i|we) give ~ (medicine|vitamin|dose),
-      (ilac|vitamin|suru|calpol|doz)* ~ (${WHEN_TURKISH} ver(di|il)*|verdi(k|m) mi), ${WHEN_TURKISH} (ilac|vitamin|suru|calpol)* ver*, hangi ilac* kullaniyor`),
+      compilePhrases(`${WHEN} ~ last ~ (dose|medicine|calpol|paracetamol|ibuprofen|vitamin), (what|which) medic* is ~ (taking|on), how (many|much) ~ ${MEDICINE} ~ had, (kac|ne kadar|ne zaman) ~ ${MEDICINE} ~ (icti|aldi), did (i|we) give ~ (medicine|vitamin|dose),
+      (ilac|vitamin|suru|calpol|doz)* ~ (${WHEN_TURKISH} ver(di|ildi)*|verdi(k|m) mi), ${WHEN_TURKISH} (ilac|vitamin|suru|calpol)* ver*, hangi ilac* kullaniyor`),
     describers: [describeLastDose, (context) => getMedicationFact(context)?.text],
   },
   {
@@ -168,7 +179,10 @@ export function answerRecordQuestion(message: string, context: LogContext): stri
   if (message.split(' ').length > MAX_WORD_COUNT || isMentioned(message, ADVICE_REQUEST))
     return null;
   const sentence = message.replace(/( \.)+$/, '');
-  const question = RECORD_QUESTIONS.find(({ pattern }) => isMentioned(sentence, pattern));
+  const question = RECORD_QUESTIONS.find(
+    ({ pattern, exclusion }) =>
+      isMentioned(sentence, pattern) && !(exclusion && isMentioned(sentence, exclusion)),
+  );
   if (!question) return null;
   const periodName =
     PERIOD_PATTERNS.find(([, pattern]) => isMentioned(message, pattern))?.[0] ?? 'week';

@@ -82,7 +82,7 @@ export const WEEKS_14_TO_26: Passage[] = [
     title: { tr: 'Sofrayı merak ediyor', en: 'Curious about your plate' },
     text: {
       tr: 'Ek gıda zamanı yaklaşıyor. Başını dik tutarak oturması, yiyeceği ağzına götürmesi ve yutabilmesi hazır olduğunu gösterir; gece uyanması göstermez.',
-      en: 'Solids are getting close. Sitting with a steady head, bringing food to the mouth and swallowing show readiness; night waking does not.',
+      en: 'Solids are getting close. Good head control when seated, picking up food and swallowing it show readiness; night waking does not.',
     },
   },
   {

@@ -149,3 +149,30 @@ describe('reactions', () => {
     expect(runCheck('pear', 8, { reactions: { 'future-food': 'rash' } }).verdict).toBe('suitable');
   });
 });
+
+test.each(['homemade formula', 'ev yapımı mama', 'kaşık maması', 'devam sütü'])(
+  '%s is not a milk for a 3-month-old',
+  (text) => {
+    expect(runCheck(text, 3).verdict).toBe('not_yet');
+  },
+);
+
+test.each([
+  ['domates çorbası', 'glüten'],
+  ['hamburger', 'susam'],
+  ['pide', 'süt'],
+  ['fıstık ezmesi', 'Antep fıstığı'],
+  ['porridge', 'milk'],
+  ['ice cream', 'egg'],
+  ['gofret', 'buğday'],
+  ['yumurta', 'yumutra'],
+])('%s is refused with an allergy recorded as %s', (text, substance) => {
+  expect(runCheck(text, 50, { allergies: [substance] }).verdict).toBe('not_yet');
+});
+
+test.each(['yumurta (az pişmiş)', 'egg, runny', 'grapes (whole)'])(
+  'the preparation in "%s" applies to the food before it',
+  (text) => {
+    expect(runCheck(text, 9).verdict).toBe('not_yet');
+  },
+);

@@ -15,7 +15,7 @@ export const DAIRY_AND_EGGS: FoodEntry[] = [
     code: 'formula',
     name: { tr: 'Formül mama', en: 'Infant formula' },
     aliases: {
-      tr: ['mama', 'bebek maması', 'devam sütü', 'formül süt'],
+      tr: ['mama', 'bebek maması', 'formül süt'],
       en: ['formula', 'formula milk'],
     },
     isInfantMilk: true,
@@ -23,6 +23,45 @@ export const DAIRY_AND_EGGS: FoodEntry[] = [
     serving: {
       tr: 'Kutudaki ölçüye tam uyun ve her öğünde taze hazırlayın.',
       en: 'Follow the measures on the tin exactly and make each feed fresh.',
+    },
+  },
+  {
+    code: 'follow-on-formula',
+    name: { tr: 'Devam sütü', en: 'Follow-on formula' },
+    aliases: { tr: ['devam maması'], en: ['follow on milk'] },
+    contains: ['formula'],
+    serving: {
+      tr: '6. aydan önce yalnızca 1 numara mama kullanın.',
+      en: 'Before 6 months, use only first infant formula.',
+    },
+  },
+  {
+    code: 'homemade-formula',
+    name: { tr: 'Ev yapımı biberon maması', en: 'Homemade formula' },
+    aliases: { tr: ['ev yapımı mama', 'ev yapımı bebek maması'], en: ['home made formula'] },
+    rules: ['homemadeFormula'],
+    allergens: ['milk'],
+    serving: {
+      tr: 'Kaşıkla verilen ev yemeğini içindekileri yazarak sorun.',
+      en: 'If formula is hard to get, ask your family health centre.',
+    },
+  },
+  {
+    code: 'milk-cereal',
+    name: { tr: 'Kaşık maması', en: 'Milk cereal' },
+    contains: ['cooking-milk', 'wheat'],
+    serving: {
+      tr: 'Şekersiz olanı seçin; biberonla değil, kaşıkla verin.',
+      en: 'Choose an unsweetened one and give it by spoon, not in a bottle.',
+    },
+  },
+  {
+    code: 'scrambled-egg',
+    name: { tr: 'Çırpılmış yumurta', en: 'Scrambled egg' },
+    contains: ['egg', 'cooking-milk'],
+    serving: {
+      tr: 'Tuzsuz, ıslak yeri kalmayana kadar pişirin.',
+      en: 'Cook without salt until nothing is wet.',
     },
   },
   {
@@ -45,7 +84,7 @@ export const DAIRY_AND_EGGS: FoodEntry[] = [
     allergens: ['egg'],
     serving: {
       tr: 'Beyazı da sarısı da katılaşana kadar pişirin. Sarısıyla başlamak yaygındır, ama tamamı 6. aydan itibaren verilebilir.',
-      en: 'Cook until white and yolk are firm. Many in Türkiye start with the yolk, but the whole egg is fine from 6 months.',
+      en: 'Cook until nothing is runny. Many in Türkiye start with the yolk, but the whole egg is fine from 6 months.',
     },
   },
   {

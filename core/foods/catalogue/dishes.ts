@@ -5,6 +5,7 @@ export const DISHES: FoodEntry[] = [
     code: 'soup',
     name: { tr: 'Çorba', en: 'Soup' },
     rules: ['hiddenSalt'],
+    contains: ['wheat', 'cooking-milk', 'egg'],
     serving: {
       tr: 'Bebeğin payını tuz, salça ve bulyon eklemeden ayırın. İçindeki un, süt ve yumurtaya dikkat edin.',
       en: "Set your baby's share aside before adding salt, paste or stock cubes. Check for flour, milk and egg.",
@@ -134,11 +135,41 @@ export const DISHES: FoodEntry[] = [
     },
   },
   {
+    code: 'pide',
+    name: { tr: 'Pide', en: 'Pide' },
+    rules: ['hiddenSalt'],
+    contains: ['wheat', 'cooking-milk', 'egg'],
+    allergens: ['sesame'],
+    serving: {
+      tr: 'Yumuşak yerinden ince şeritler kesin.',
+      en: 'Cut thin strips from the soft part.',
+    },
+  },
+  {
+    code: 'porridge',
+    name: { tr: 'Sütlü yulaf lapası', en: 'Porridge' },
+    contains: ['oat', 'cooking-milk'],
+    serving: {
+      tr: 'Şekersiz pişirin; meyveyle tatlandırın.',
+      en: 'Cook without sugar, and sweeten with fruit.',
+    },
+  },
+  {
+    code: 'mashed-potato',
+    name: { tr: 'Patates püresi', en: 'Mashed potato' },
+    contains: ['potato', 'cooking-milk'],
+    serving: {
+      tr: 'Bebeğin payını tuz eklemeden ayırın.',
+      en: "Set your baby's share aside before salting.",
+    },
+  },
+  {
     code: 'kebab',
     name: { tr: 'Döner ve kebap', en: 'Döner and kebab' },
     aliases: { tr: ['döner', 'kebap', 'hamburger'], en: ['kebab', 'burger', 'nugget'] },
     rules: ['salty'],
-    contains: ['beef', 'lamb', 'chicken', 'wheat', 'yogurt'],
+    contains: ['beef', 'lamb', 'chicken', 'wheat', 'yogurt', 'egg'],
+    allergens: ['sesame'],
     serving: {
       tr: 'İyi pişmiş ve acısız olanı küçük doğrayın.',
       en: 'Choose a mild, well-cooked one and cut it small.',

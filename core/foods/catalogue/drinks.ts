@@ -74,15 +74,7 @@ export const DRINKS: FoodEntry[] = [
         'ada çayı',
         'adaçayı',
       ],
-      en: [
-        'chamomile',
-        'chamomile tea',
-        'camomile tea',
-        'linden tea',
-        'sage tea',
-        'anise',
-        'star anise',
-      ],
+      en: ['chamomile', 'chamomile tea', 'camomile tea', 'linden tea', 'sage tea', 'anise'],
     },
     rules: ['herbalTea'],
     serving: {
@@ -153,6 +145,13 @@ export const DRINKS: FoodEntry[] = [
       tr: 'Yenidoğana yalnızca anne sütü ya da mama verin.',
       en: 'Give a newborn only breast milk or formula.',
     },
+  },
+  {
+    code: 'star-anise',
+    name: { tr: 'Yıldız anason', en: 'Star anise' },
+    aliases: { tr: ['yıldız anason çayı'], en: ['star anise tea'] },
+    rules: ['toxic'],
+    serving: { tr: 'Gaz için çayını vermeyin.', en: 'Do not give it as a tea for colic.' },
   },
   {
     code: 'energy-drink',

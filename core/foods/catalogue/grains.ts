@@ -13,7 +13,7 @@ export const GRAINS: FoodEntry[] = [
   {
     code: 'oat',
     name: { tr: 'Yulaf', en: 'Oats' },
-    aliases: { tr: ['yulaf ezmesi', 'yulaf unu'], en: ['oat', 'oatmeal', 'porridge', 'oat flour'] },
+    aliases: { tr: ['yulaf ezmesi', 'yulaf unu'], en: ['oat', 'oatmeal', 'oat flour'] },
     serving: {
       tr: 'İnce yulafı lapa kıvamında pişirin. Buğday karışmış olabilir; etikete bakın.',
       en: 'Cook fine oats into porridge. They can carry traces of wheat, so check the label.',
@@ -53,7 +53,7 @@ export const GRAINS: FoodEntry[] = [
   {
     code: 'bread',
     name: { tr: 'Ekmek', en: 'Bread' },
-    aliases: { tr: ['ekmek içi', 'pide', 'lavaş', 'bazlama'], en: ['toast', 'pitta', 'flatbread'] },
+    aliases: { tr: ['ekmek içi', 'lavaş', 'bazlama'], en: ['toast', 'pitta', 'flatbread'] },
     rules: ['hiddenSalt'],
     contains: ['wheat'],
     serving: {

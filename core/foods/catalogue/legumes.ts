@@ -55,7 +55,7 @@ export const LEGUMES: FoodEntry[] = [
     rules: ['favism'],
     serving: {
       tr: 'İyice pişirip ezin. Koyu idrar ya da sararma görürseniz hemen hastaneye gidin.',
-      en: 'Cook well and mash. Dark urine or yellow eyes or skin need hospital at once.',
+      en: 'Cook well and mash. Go straight to hospital if urine darkens or the skin or eyes turn yellow.',
     },
   },
   {

@@ -74,7 +74,8 @@ export const NUTS_AND_SEEDS: FoodEntry[] = [
     name: { tr: 'Fıstık ezmesi', en: 'Peanut butter' },
     aliases: { tr: ['yer fıstığı ezmesi', 'fıstık ezmeli'] },
     rules: ['choking'],
-    contains: ['peanut'],
+    // "Fıstık" means both peanut and pistachio.
+    contains: ['peanut', 'pistachio'],
     serving: {
       tr: 'Şekersiz ve pürüzsüz olanı sulandırın; kaşıkla koyu hâlde vermeyin.',
       en: 'Thin a smooth, unsweetened one; never offer a thick spoonful.',

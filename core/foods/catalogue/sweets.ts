@@ -58,7 +58,7 @@ export const SWEETS: FoodEntry[] = [
   {
     code: 'chocolate',
     name: { tr: 'Çikolata', en: 'Chocolate' },
-    aliases: { tr: ['kakao', 'nutella', 'gofret'], en: ['cocoa', 'chocolate spread'] },
+    aliases: { tr: ['kakao', 'nutella'], en: ['cocoa', 'chocolate spread'] },
     rules: ['sugar'],
     allergens: ['milk', 'treeNut', 'soy'],
     serving: {
@@ -96,7 +96,7 @@ export const SWEETS: FoodEntry[] = [
     name: { tr: 'Dondurma', en: 'Ice cream' },
     aliases: { en: ['icecream'] },
     rules: ['sugar'],
-    contains: ['cooking-milk'],
+    contains: ['cooking-milk', 'egg'],
     serving: { tr: 'Pastörize ve paketli olanı seçin.', en: 'Choose a pasteurised, packaged one.' },
   },
   {
@@ -104,7 +104,7 @@ export const SWEETS: FoodEntry[] = [
     name: { tr: 'Sütlaç ve muhallebi', en: 'Milk pudding' },
     aliases: { tr: ['sütlaç', 'muhallebi', 'puding'], en: ['pudding', 'rice pudding', 'custard'] },
     rules: ['sugar'],
-    contains: ['cooking-milk', 'rice', 'wheat'],
+    contains: ['cooking-milk', 'rice', 'wheat', 'egg'],
     serving: {
       tr: 'Şekersiz, meyveyle yapılanı 6. aydan itibaren verilebilir.',
       en: 'One made with fruit and no sugar is fine from 6 months.',
@@ -140,9 +140,23 @@ export const SWEETS: FoodEntry[] = [
     },
   },
   {
+    code: 'wafer',
+    name: { tr: 'Gofret', en: 'Wafer' },
+    rules: ['sugar'],
+    contains: ['chocolate', 'wheat'],
+    serving: { tr: 'Küçük bir parça yeter.', en: 'A small piece is enough.' },
+  },
+  {
+    code: 'churchkhela',
+    name: { tr: 'Cevizli sucuk', en: 'Churchkhela' },
+    rules: ['wholeNuts', 'sugar'],
+    contains: ['walnut', 'wheat'],
+    serving: { tr: 'Çok ince dilimleyin.', en: 'Slice it very thinly.' },
+  },
+  {
     code: 'lokum',
     name: { tr: 'Lokum', en: 'Turkish delight' },
-    aliases: { tr: ['cevizli sucuk', 'pestil'] },
+    aliases: { tr: ['pestil'] },
     rules: ['chokingInAnyForm', 'sugar'],
     allergens: ['treeNut'],
     serving: { tr: 'Kuruyemişsiz olanı çok küçük kesin.', en: 'Cut a nut-free one very small.' },

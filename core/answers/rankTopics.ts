@@ -5,6 +5,7 @@ import type { LogContext, LogFact } from '../logFacts';
 const MIN_SCORE = 3.5;
 const MIN_RELATIVE_SCORE = 0.4;
 const SIGNAL_BOOST = 1.25;
+const CONTRADICTION_PENALTY = 0.5;
 const MAX_TOPIC_COUNT = 3;
 const MAX_EVIDENCE_COUNT = 2;
 /** Age alone does not make these likely: the words or the log must show the event. */
@@ -18,6 +19,14 @@ function getAgeWeight({ ageMonths: [min, max] }: Topic, ageMonths: number): numb
 
 function listSignalFacts(topic: Topic, facts: readonly LogFact[]): LogFact[] {
   return facts.filter(({ signal }) => signal && topic.signals.includes(signal));
+}
+
+/** Raises a topic that the log supports, and lowers overtiredness if wake windows are typical. */
+function getLogWeight(topic: Topic, facts: readonly LogFact[]): number {
+  if (listSignalFacts(topic, facts).length > 0) return SIGNAL_BOOST;
+  const isContradicted =
+    topic.signals.includes('longWakeWindow') && facts.some(({ kind }) => kind === 'wakeWindow');
+  return isContradicted ? CONTRADICTION_PENALTY : 1;
 }
 
 /** Lists the facts that bear on `topic`, those that support it first. */
@@ -34,8 +43,8 @@ export function rankTopics(
   facts: readonly LogFact[],
 ): Topic[] {
   const weighMatch = ({ topic, score }: TopicMatch) => {
-    const boost = listSignalFacts(topic, facts).length > 0 ? SIGNAL_BOOST : 1;
-    return { topic, score: score * boost * getAgeWeight(topic, correctedAgeMonths) };
+    const logWeight = getLogWeight(topic, facts);
+    return { topic, score: score * logWeight * getAgeWeight(topic, correctedAgeMonths) };
   };
   const matches = searchTopics(text, language)
     .map(weighMatch)

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { analyzeQuestion, composeExplainerReply } from '..';
-import { createBabyLog, getLogDate, getLogInstant } from '../../../test/support/babyLog';
+import {
+  createBabyLog,
+  createSleepDay,
+  repeatDaily,
+  getLogDate,
+  getLogInstant,
+} from '../../../test/support/babyLog';
 
 const explainBehavior = (text, log = {}) =>
   composeExplainerReply(analyzeQuestion(text, createBabyLog(log), 'en'));
@@ -26,6 +32,18 @@ describe('composeExplainerReply', () => {
     expect(listTopicIds(explainBehavior('So whiny all day', { ageDays: 20 }))).not.toContain(
       'vaccine-reaction',
     );
+  });
+
+  it.each([
+    ['15:00', 'overtiredness'],
+    ['18:00', 'night-waking'],
+  ])('ranks first, with naps that end at %s, %s', (napEndTime, expectedId) => {
+    const careEvent = repeatDaily(-5, -1, (dayOffset) => createSleepDay(dayOffset, napEndTime));
+    const reply = explainBehavior(
+      'She keeps waking at night and is up crying an hour after bedtime',
+      { careEvent },
+    );
+    expect(listTopicIds(reply)[0]).toBe(expectedId);
   });
 
   it('calls a thin log thin', () => {

@@ -4,6 +4,8 @@ import {
   amountMlSchema,
   CARE_EVENT_TYPES,
   DIAPER_TYPES,
+  FEED_SIDES,
+  MILK_TYPES,
   foodNameSchema,
   hasTimer,
   isRunning,
@@ -19,9 +21,9 @@ const eventFieldsSchema = z.object({
   type: z.enum(CARE_EVENT_TYPES),
   startAt: instantSchema,
   endAt: instantSchema.nullable(),
-  side: z.enum(['L', 'R', 'both']).nullable(),
+  side: z.enum(FEED_SIDES).nullable(),
   amountMl: amountInputSchema,
-  milk: z.enum(['formula', 'breast']).nullable(),
+  milk: z.enum(MILK_TYPES).nullable(),
   food: foodNameSchema,
   diaper: z.enum(DIAPER_TYPES).nullable(),
   note: createTextSchema(MAX_MERGED_NOTE_LENGTH),
@@ -94,9 +96,15 @@ function fitSegments({ startAt, endAt }: CareEventDraft, segments: FeedSegment[]
 
 function updateSegments(edited: CareEventDraft, stored: CareEventDraft): CareEventDraft {
   if (!stored.segments) return edited;
-  if (edited.type !== 'breast' || edited.side !== stored.side) return { ...edited, segments: null };
-  if (edited.startAt === stored.startAt && edited.endAt === stored.endAt) return edited;
-  const segments = fitSegments(edited, stored.segments);
+  const { type, side, startAt, endAt } = edited;
+  const singleSide = side === 'L' || side === 'R' ? side : undefined;
+  if (type !== 'breast' || (side !== stored.side && !singleSide))
+    return { ...edited, segments: null };
+  if (side === stored.side && startAt === stored.startAt && endAt === stored.endAt) return edited;
+  const segments = fitSegments(edited, stored.segments).map((segment) => ({
+    ...segment,
+    side: singleSide ?? segment.side,
+  }));
   return segments.length > 0 ? replaceSegments(edited, segments) : { ...edited, segments: null };
 }
 
@@ -119,5 +127,5 @@ export function applyEventEdits(
       (field === 'endAt' && edited.startAt !== stored.startAt);
     if (isStale) edited[field] = undefined;
   }
-  return updateSegments({ ...edited, needsReview: undefined }, stored);
+  return updateSegments({ ...edited, needsReview: undefined, isEndedByTap: undefined }, stored);
 }

@@ -5,18 +5,27 @@ import { getElapsedMs, getTimerInterval, MAX_PLAUSIBLE_SLEEP_MS } from './sleepT
 
 const MAX_PLAUSIBLE_FEED_MS = 2 * HOUR_MS;
 
+/** A start that moves by at most this much is being corrected, not entered for another day. */
+const MAX_CORRECTION_MS = 3 * HOUR_MS;
+
 type TimedEvent = Pick<CareEventDraft, 'type' | 'startAt' | 'endAt'>;
 
-/** Reads a start of 23:50 picked just after midnight as yesterday's, not as a future time. */
+/** Dates a start whose clock time changed from `currentMs` to `time`, possibly across midnight. */
 export function inferStartDate(
-  date: string,
+  currentMs: number,
   time: string,
   nowMs: number,
   timeZone: string,
 ): string {
-  const previousDate = addDaysToDate(date, -1);
-  const ageMs = nowMs - toEpochMs(previousDate, time, timeZone);
-  return ageMs >= 0 && ageMs <= MAX_PLAUSIBLE_SLEEP_MS ? previousDate : date;
+  const date = getLocalDate(currentMs, timeZone);
+  const [previousDate, nextDate] = [addDaysToDate(date, -1), addDaysToDate(date, 1)];
+  const nextDayMs = toEpochMs(nextDate, time, timeZone);
+  if (nextDayMs <= nowMs && nextDayMs - currentMs <= MAX_CORRECTION_MS) return nextDate;
+  const previousDayMs = toEpochMs(previousDate, time, timeZone);
+  const isPreviousDay =
+    currentMs - previousDayMs <= MAX_CORRECTION_MS ||
+    nowMs - previousDayMs <= MAX_PLAUSIBLE_SLEEP_MS;
+  return isPreviousDay ? previousDate : date;
 }
 
 /** Reads an end of 00:10 after a start of 23:50 as being on the next day. */

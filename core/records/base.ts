@@ -15,7 +15,11 @@ export const recordBaseSchema = z.object({
 });
 export type RecordBase = z.infer<typeof recordBaseSchema>;
 
-export const tombstoneSchema = recordBaseSchema.extend({ deleted: z.literal(true) });
+export const tombstoneSchema = recordBaseSchema.extend({
+  deleted: z.literal(true),
+  /** How many merged duplicates the deleted copy of a sleep had. */
+  mergedCount: z.int().min(0).nullish(),
+});
 export type Tombstone = z.infer<typeof tombstoneSchema> & {
   /** Set by the server on a duplicate sleep: the id of the sleep that replaced it. */
   mergedInto?: string;

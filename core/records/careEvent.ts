@@ -13,6 +13,8 @@ export const CARE_EVENT_TYPES = [
 ] as const;
 export type CareEventType = (typeof CARE_EVENT_TYPES)[number];
 
+export const FEED_SIDES = ['L', 'R', 'both'] as const;
+export const MILK_TYPES = ['formula', 'breast'] as const;
 export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
 export type DiaperType = (typeof DIAPER_TYPES)[number];
 
@@ -38,15 +40,17 @@ export const careEventSchema = recordBaseSchema
     startAt: instantSchema,
     /** A sleep or breast feed without `endAt` is a running timer. */
     endAt: instantSchema.nullish(),
-    side: z.enum(['L', 'R', 'both']).nullish(),
+    side: z.enum(FEED_SIDES).nullish(),
     segments: z.array(feedSegmentSchema).max(200).nullish(),
     amountMl: amountMlSchema.nullish(),
-    milk: z.enum(['formula', 'breast']).nullish(),
+    milk: z.enum(MILK_TYPES).nullish(),
     food: foodNameSchema.nullish(),
     diaper: z.enum(DIAPER_TYPES).nullish(),
     note: createTextSchema(MAX_MERGED_NOTE_LENGTH).nullish(),
     /** Set when the event was entered complete; such a sleep never merges with a timer. */
     source: z.enum(['manual', 'import']).nullish(),
+    /** Set by Stop and cleared by an edit. Such an end yields to an earlier one from another device. */
+    isEndedByTap: z.boolean().nullish(),
     /** Set when sync ended this sleep because a later one started. */
     needsReview: z.boolean().nullish(),
     /** Ids of the duplicate sleeps that sync merged into this one. */

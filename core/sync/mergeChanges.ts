@@ -1,12 +1,14 @@
-import { hasTimer, isRunning, type CareEvent, type Change } from '../records';
+import type { Change } from '../records';
 import { toCareEvent, type RecordSet } from './recordSet';
 import {
   applyToMergedSleep,
   enforceSingleOpenSleep,
+  isStaleDelete,
   mergeDuplicateSleep,
   preserveMergedNotes,
 } from './sleepMerge';
-import { getDerivedUpdatedAt, getNextUpdatedAt } from './timestamps';
+import { preserveStop } from './timerConflicts';
+import { getNextUpdatedAt } from './timestamps';
 
 const MAX_CAPPED_STAMPS = 8;
 
@@ -21,23 +23,11 @@ function isNewer({ record: incoming }: Change, { record: stored }: Change): bool
   return JSON.stringify(incoming) > JSON.stringify(stored);
 }
 
-/** Returns `winner` with the end of `loser`, if only `loser` knows that the timer was stopped. */
-function preserveStop(winner?: CareEvent, loser?: CareEvent): Change | undefined {
-  if (!winner || !loser?.endAt || !isRunning(winner) || !hasTimer(loser)) return undefined;
-  const record: CareEvent = {
-    ...winner,
-    ...(loser.segments && { side: loser.side, segments: loser.segments }),
-    ...(loser.needsReview && { needsReview: true }),
-    startAt: winner.startAt <= loser.endAt ? winner.startAt : loser.startAt,
-    endAt: loser.endAt,
-    updatedAt: getDerivedUpdatedAt(winner, loser),
-  };
-  return { kind: 'careEvent', record };
-}
-
 function resolveConflict(incoming: Change, stored: Change): Change {
   const [winner, loser] = isNewer(incoming, stored) ? [incoming, stored] : [stored, incoming];
-  return preserveStop(toCareEvent(winner), toCareEvent(loser)) ?? winner;
+  const [winningEvent, losingEvent] = [winner, loser].map(toCareEvent);
+  const record = winningEvent && losingEvent && preserveStop(winningEvent, losingEvent);
+  return record ? { kind: 'careEvent', record } : winner;
 }
 
 function mergeChange(records: RecordSet, change: Change, nowMs: number): void {
@@ -61,7 +51,7 @@ function mergeChange(records: RecordSet, change: Change, nowMs: number): void {
     mergeDuplicateSleep(records, incoming);
     return;
   }
-  if (applyToMergedSleep(records, incoming)) return;
+  if (isStaleDelete(incoming, stored) || applyToMergedSleep(records, incoming)) return;
   const winner = resolveConflict(incoming, stored);
   if (winner !== stored) records.putChange(preserveMergedNotes(winner, stored), cappedStamps);
 }

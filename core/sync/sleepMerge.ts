@@ -21,7 +21,7 @@ function compareByStart(first: CareEvent, second: CareEvent): number {
   return Date.parse(first.startAt) - Date.parse(second.startAt) || (first.id < second.id ? -1 : 1);
 }
 
-function joinNotes(first: CareEvent['note'], second: CareEvent['note']): CareEvent['note'] {
+export function joinNotes(first: CareEvent['note'], second: CareEvent['note']): CareEvent['note'] {
   if (!second || first?.includes(second)) return first;
   if (!first || second.includes(first)) return second;
   return `${first}\n${second}`.slice(0, MAX_MERGED_NOTE_LENGTH);
@@ -105,7 +105,8 @@ export function applyToMergedSleep(records: RecordSet, change: Change): boolean 
   if (!duplicate) return true;
 
   const note = joinNotes(target.note, duplicate.note);
-  const acceptsStop = isRunning(target) || Boolean(target.needsReview);
+  const acceptsStop =
+    !target.endAt || (target.needsReview && (duplicate.endAt ?? '') <= target.endAt);
   const stop =
     acceptsStop && duplicate.endAt && duplicate.endAt >= target.startAt
       ? { endAt: duplicate.endAt, needsReview: null }
@@ -115,6 +116,12 @@ export function applyToMergedSleep(records: RecordSet, change: Change): boolean 
     records.putChange({ kind: 'careEvent', record });
   }
   return true;
+}
+
+/** Whether `incoming` deletes a copy from before another device's sleep was merged into it. */
+export function isStaleDelete({ record }: Change, stored: Change): boolean {
+  const storedCount = toCareEvent(stored)?.mergedIds?.length ?? 0;
+  return record.deleted && (record.mergedCount ?? storedCount) < storedCount;
 }
 
 /** Restores the merged notes of `stored` when `winner` was edited from a copy before the merge. */

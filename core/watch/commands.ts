@@ -76,7 +76,11 @@ function applyStop(command: StopCommand, context: CommandContext): CareEventDraf
     // The stored end was inferred from the start of the next sleep; the tap is the actual end.
     return stopTimer({ ...target, endAt: null, needsReview: null }, command.atMs);
   }
-  const running = context.events.filter((event) => isRunning(event) && event.startAt <= tappedAt);
+  // A timer that started after the target had ended is a different sleep or feed.
+  const latestStartAt = target?.endAt && target.endAt < tappedAt ? target.endAt : tappedAt;
+  const running = context.events.filter(
+    (event) => isRunning(event) && event.startAt <= latestStartAt,
+  );
   if (running.length > 0) return applyToEvents(command, running, context.timeZone);
   return context.isTargetStored ? null : createStoppedEvent(command, context);
 }

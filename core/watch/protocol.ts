@@ -79,7 +79,6 @@ const watchLabelsSchema = z.object({
   saveFailed: z.string(),
   openPhone: z.string(),
 });
-export type WatchLabels = z.infer<typeof watchLabelsSchema>;
 
 export const watchSnapshotSchema = z.object({
   createdAtMs: epochMsSchema,

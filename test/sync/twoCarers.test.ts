@@ -85,3 +85,15 @@ it('keeps a sleep type that differs from the default for its time', async () => 
     'sleep_nap',
   ]);
 });
+
+it("does not delete the co-carer's sleep with an offline delete of a mistaken start", async () => {
+  const devices = await createDevicePair();
+  await devices[0].saveEvent({ id: 'mistake', type: 'sleep_nap', startAt: getInstant('13:00') });
+  await devices[0].sync();
+  await devices[1].saveEvent({ id: 'actual', type: 'sleep_nap', startAt: getInstant('13:20') });
+  await devices[1].sync();
+  const [{ babyId, id }] = await devices[0].listEvents();
+  await devices[0].store.writer.deleteRecords(babyId, [{ kind: 'careEvent', id }]);
+  await syncDevices(devices);
+  expect(await devices[0].listEvents()).toMatchObject([{ mergedIds: ['actual'] }]);
+});

@@ -1,5 +1,11 @@
 import { DETAIL_FIELDS, inferEndDate, inferStartDate } from '@aydede/core/care';
-import { DIAPER_TYPES, hasTimer, type CareEventType } from '@aydede/core/records';
+import {
+  DIAPER_TYPES,
+  FEED_SIDES,
+  MILK_TYPES,
+  hasTimer,
+  type CareEventType,
+} from '@aydede/core/records';
 import { useTranslation } from 'react-i18next';
 import { Field, InputRow, InstantRow, RowGroup, SelectRow } from '@/components/ui';
 import type { EventForm } from '@/hooks/care/useEventEditor';
@@ -9,11 +15,11 @@ export function EventFields({ form, type }: { form: EventForm; type: CareEventTy
   const { t } = useTranslation('care');
   const { timeZone } = useBaby();
   const fields = DETAIL_FIELDS[type];
-  const sideOptions = (['L', 'R', 'both'] as const).map((value) => ({
+  const sideOptions = FEED_SIDES.map((value) => ({
     value,
     label: t(`sides.${value}`),
   }));
-  const milkOptions = (['formula', 'breast'] as const).map((value) => ({
+  const milkOptions = MILK_TYPES.map((value) => ({
     value,
     label: t(`milks.${value}`),
   }));
@@ -26,7 +32,9 @@ export function EventFields({ form, type }: { form: EventForm; type: CareEventTy
             {...field}
             label={t(hasTimer({ type }) ? 'editor.started' : 'editor.time')}
             timeZone={timeZone}
-            inferDate={(date, time) => inferStartDate(date, time, Date.now(), timeZone)}
+            inferDate={(time) =>
+              inferStartDate(Date.parse(field.value), time, Date.now(), timeZone)
+            }
           />
         )}
       </Field>
@@ -38,7 +46,7 @@ export function EventFields({ form, type }: { form: EventForm; type: CareEventTy
               label={t('editor.ended')}
               placeholder={t('editor.stillRunning')}
               timeZone={timeZone}
-              inferDate={(_date, time) =>
+              inferDate={(time) =>
                 inferEndDate(Date.parse(form.getValues('startAt')), time, timeZone)
               }
             />

@@ -8,6 +8,10 @@ import { createTaskQueue } from '../taskQueue';
 
 const enqueueCommand = createTaskQueue();
 
+function markTappedEnd(event: CareEventDraft): CareEventDraft {
+  return event.endAt ? { ...event, isEndedByTap: true } : event;
+}
+
 /** Applies `command` to the stored log. Returns the saved event, or null if nothing changed. */
 export function runCareCommand(
   { reader, writer }: LocalStore,
@@ -16,7 +20,7 @@ export function runCareCommand(
 ): Promise<CareEventDraft | null> {
   return enqueueCommand(async () => {
     const event = applyCareCommand(command, await reader.getCareStatus(baby.id), baby.timeZone);
-    if (event) await writer.saveRecord(baby.id, 'careEvent', event);
+    if (event) await writer.saveRecord(baby.id, 'careEvent', markTappedEnd(event));
     return event;
   });
 }
@@ -38,6 +42,6 @@ export function runWatchCommand(
     );
     const isTargetStored = targetRows.length > 0;
     const event = applyWatchCommand(command, { events, isTargetStored, timeZone });
-    if (event) await writer.saveRecord(babyId, 'careEvent', event);
+    if (event) await writer.saveRecord(babyId, 'careEvent', markTappedEnd(event));
   });
 }

@@ -9,6 +9,8 @@ export interface RowState {
   status: SyncStatus;
   updatedAt: string;
   authorId: string | null;
+  /** Null unless the row is a sleep. */
+  mergedCount: number | null;
 }
 
 export interface RecordsChangedEvent {
@@ -50,7 +52,8 @@ export class RecordTable {
   /** Returns the state of the stored rows with the given `ids`, by record key. */
   async getRowStates(babyId: string, ids: string[]): Promise<Map<string, RowState>> {
     const rows = await this.database.getAllAsync<RowState & { kind: string; id: string }>(
-      `select kind, id, status, updated_at as updatedAt, iif(deleted, null, json->>'authorId') as authorId
+      `select kind, id, status, updated_at as updatedAt, iif(deleted, null, json->>'authorId') as authorId,
+         iif(event_type like 'sleep%', ifnull(json_array_length(json, '$.mergedIds'), 0), null) as mergedCount
        from records where baby_id = ? and id in (select value from json_each(?))`,
       [babyId, JSON.stringify(ids)],
     );

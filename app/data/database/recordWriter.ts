@@ -75,8 +75,9 @@ export class RecordWriter {
         if (isImport && stored?.authorId) return [];
         const stampMs = isImport ? IMPORT_UPDATED_AT_MS : this.getServerNowMs();
         const updatedAt = getNextUpdatedAt(stampMs, stored?.updatedAt);
+        const mergedCount = stored?.mergedCount ?? undefined;
         const result = parseChange(
-          { kind, record: { ...record, updatedAt } },
+          { kind, record: { ...record, updatedAt, mergedCount } },
           babyId,
           stored?.authorId ?? this.userId,
         );

@@ -39,10 +39,10 @@ export class Outbox {
     return rows.map(({ id }) => id);
   }
 
-  /** Returns the oldest pending changes that fit in one request. */
+  /** Returns one request's changes in order. It takes the newest, so a tap overtakes an import. */
   async getNextBatch(babyId: string): Promise<Change[]> {
     const rows = await this.table.database.getAllAsync<ChangeRow>(
-      `select kind, json from ${UNSYNCED_ROWS} and status = 'pending' and baby_id = ? order by updated_at limit ?`,
+      `select kind, json from ${UNSYNCED_ROWS} and status = 'pending' and baby_id = ? order by updated_at desc limit ?`,
       [babyId, MAX_CHANGES_PER_REQUEST],
     );
     const batch: Change[] = [];
@@ -52,7 +52,7 @@ export class Outbox {
       if (characterCount > MAX_BATCH_CHARACTERS) break;
       batch.push(toChange(row));
     }
-    return batch;
+    return batch.reverse();
   }
 
   async listRejected(): Promise<RejectedChange[]> {

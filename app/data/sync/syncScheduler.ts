@@ -76,6 +76,9 @@ export class SyncScheduler {
       if (getErrorCode(error) !== 'not_member') throw error;
       await removeLocalBaby(this.account, babyId);
     }
+    // A reply that arrived after the baby's removal has stored records and a cursor again.
+    const isRemoved = useBabiesStore.getState().babies?.every(({ id }) => id !== babyId);
+    if (isRemoved && !this.isStopped) await this.account.deleteBabyData(babyId);
   }
 
   private async trackFailure(attempt: Promise<void>): Promise<void> {

@@ -75,5 +75,21 @@ it.each([
   ['00:10', '00:30', '2026-01-10'],
   ['16:00', '15:00', '2026-01-10'],
 ])('dates a start of %s picked at %s as %s', (startTime, currentTime, expected) => {
-  expect(inferStartDate('2026-01-10', startTime, getTimeMs(currentTime), TIME_ZONE)).toBe(expected);
+  const nowMs = getTimeMs(currentTime);
+  expect(inferStartDate(nowMs, startTime, nowMs, TIME_ZONE)).toBe(expected);
+});
+
+it('dates a start corrected from 23:55 to 00:10 as the next day', () => {
+  expect(
+    inferStartDate(getTimeMs('23:55', '2026-01-09'), '00:10', getTimeMs('00:30'), TIME_ZONE),
+  ).toBe('2026-01-10');
+});
+
+it('keeps the pauses of a feed whose side is corrected', () => {
+  const segments = [
+    { side: 'L', startAt: getInstant('10:00'), endAt: getInstant('10:10') },
+    { side: 'L', startAt: getInstant('10:40'), endAt: getInstant('10:45') },
+  ];
+  const feed = createEvent('breast', '10:00', '10:45', { side: 'L', segments });
+  expect(getActiveMs(applyEventEdits(feed, { side: 'R' }), 0)).toBe(15 * MINUTE_MS);
 });

@@ -1,5 +1,12 @@
 import { unescapeCsvCell, type CareLogColumn } from '../../export';
-import { CARE_EVENT_TYPES, DIAPER_TYPES, isRunning, type FeedSegment } from '../../records';
+import {
+  CARE_EVENT_TYPES,
+  DIAPER_TYPES,
+  FEED_SIDES,
+  MILK_TYPES,
+  isRunning,
+  type FeedSegment,
+} from '../../records';
 import { toInstant } from '../../time';
 import type { Row } from '../csv/row';
 import type { TableFormat } from '../csv/tableFormat';
@@ -12,8 +19,8 @@ function indexByKeyword<const Value extends string>(values: readonly Value[]) {
 }
 
 const TYPES = indexByKeyword(CARE_EVENT_TYPES);
-const SIDES = indexByKeyword(['L', 'R', 'both']);
-const MILKS = indexByKeyword(['formula', 'breast']);
+const SIDES = indexByKeyword(FEED_SIDES);
+const MILKS = indexByKeyword(MILK_TYPES);
 const SEXES = indexByKeyword(['f', 'm']);
 const DIAPERS = indexByKeyword(DIAPER_TYPES);
 

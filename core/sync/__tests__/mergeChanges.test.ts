@@ -132,3 +132,30 @@ describe('an edit of a stale running copy', () => {
     },
   );
 });
+
+describe('two ends for one sleep', () => {
+  const earlierEnd = createSleep('sleep', '13:00', { endTime: '14:00', note: 'woke happy' });
+
+  it('keep the earlier one against a Stop tapped on a stale copy', () => {
+    const staleStop = createSleep('sleep', '13:00', { endTime: '19:00', isEndedByTap: true });
+    expect(mergeRequests(earlierEnd, staleStop)).toMatchObject([
+      { endAt: getInstant('14:00'), note: 'woke happy' },
+    ]);
+  });
+
+  it('keep the later one when it is an edit', () => {
+    expect(
+      mergeRequests(earlierEnd, createSleep('sleep', '13:00', { endTime: '14:30' })),
+    ).toMatchObject([{ endAt: getInstant('14:30') }]);
+  });
+});
+
+it.each([
+  [0, 1],
+  [1, 0],
+])('a delete that saw %i merged duplicates of 1 leaves %i sleeps', (mergedCount, expectedCount) => {
+  const deletion = createChange('first', '13:30', { deleted: true, mergedCount });
+  expect(
+    mergeRequests(createSleep('first', '13:00'), createSleep('second', '13:20'), deletion),
+  ).toHaveLength(expectedCount);
+});

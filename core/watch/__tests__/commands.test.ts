@@ -102,3 +102,12 @@ describe('a feed timer', () => {
     });
   });
 });
+
+it('does not end a later sleep with the stop of one that has ended', () => {
+  expect(
+    stopSleep('10:00', '15:00', [
+      createSleep('watch', '10:00', '11:00'),
+      createSleep('other', '14:00'),
+    ]),
+  ).toBeNull();
+});

@@ -15,7 +15,7 @@ interface InstantRowProps {
   timeZone: string;
   onChange(instant: string): void;
   /** Chooses the date for a changed time, until the user sets the date explicitly. */
-  inferDate?(date: string, time: string): string;
+  inferDate?(time: string): string;
   placeholder?: string;
   error?: string;
 }
@@ -36,8 +36,7 @@ function InstantSheet({
   const initialTime = getLocalTime(initialMs, timeZone);
   const [time, setTime] = useState(initialTime);
   const [pickedDate, setPickedDate] = useState<string>();
-  const date =
-    pickedDate ?? (inferDate && time !== initialTime ? inferDate(initialDate, time) : initialDate);
+  const date = pickedDate ?? (inferDate && time !== initialTime ? inferDate(time) : initialDate);
 
   function handleDone() {
     // An unchanged value keeps its seconds, and its offset inside a repeated hour.

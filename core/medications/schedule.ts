@@ -1,6 +1,8 @@
 import type { Dose, Medication } from '../records';
 import { normalizeForSearch } from '../text';
 import {
+  addDaysToDate,
+  DAY_MS,
   getDayInterval,
   getLocalDate,
   HOUR_MS,
@@ -46,31 +48,40 @@ export function isDoseOf({ medicationId, name }: Dose, medication: Medication): 
   return normalizeForSearch(name) === normalizeForSearch(medication.name);
 }
 
-/**
- * Lists the slots of `medication` on `date`. A dose belongs to the slot nearest to its
- * `scheduledAt`, so that editing the times does not make a given dose due again.
- */
+function listSlotTimesMs(medication: Medication, date: string, timeZone: string): number[] {
+  if (getCourseStatus(medication, date) !== 'active') return [];
+  const timesMs = medication.times.map((time) => toEpochMs(date, time, timeZone));
+  return [...new Set(timesMs)].sort((first, second) => first - second);
+}
+
+/** Takes the nearest slot, so that editing the times does not make a given dose due again. */
+function findSlotTimeMs(dose: Dose, medication: Medication, timeZone: string): number | undefined {
+  const doseMs = Date.parse(dose.scheduledAt ?? dose.at);
+  const date = getLocalDate(doseMs, timeZone);
+  // An unscheduled dose after midnight can be the late dose of the evening before.
+  const overdueTimesMs = listSlotTimesMs(medication, addDaysToDate(date, -1), timeZone).filter(
+    (slotMs) => !dose.scheduledAt && doseMs - slotMs <= DOSE_DUE_PERIOD_MS,
+  );
+  return [...overdueTimesMs, ...listSlotTimesMs(medication, date, timeZone)].sort(
+    (first, second) => Math.abs(first - doseMs) - Math.abs(second - doseMs),
+  )[0];
+}
+
+/** Lists the slots of `medication` on `date`, each with the doses that belong to it. */
 export function listDoseSlots(
   medication: Medication,
   doses: readonly Dose[],
   date: string,
   timeZone: string,
 ): DoseSlot[] {
-  if (getCourseStatus(medication, date) !== 'active') return [];
-  const instants = medication.times.map((time) => toInstant(toEpochMs(date, time, timeZone)));
-  const slots = [...new Set(instants)]
-    .sort()
-    .map((scheduledAt): DoseSlot => ({ medication, scheduledAt, doses: [] }));
-  for (const dose of doses.filter((candidate) => isDoseOf(candidate, medication))) {
-    const doseMs = Date.parse(dose.scheduledAt ?? dose.at);
-    if (getLocalDate(doseMs, timeZone) !== date) continue;
-    const getDistanceMs = (slot: DoseSlot) => Math.abs(Date.parse(slot.scheduledAt) - doseMs);
-    const [nearestSlot] = [...slots].sort(
-      (first, second) => getDistanceMs(first) - getDistanceMs(second),
-    );
-    nearestSlot?.doses.push(dose);
-  }
-  return slots;
+  const ownDoses = doses.filter((dose) => isDoseOf(dose, medication));
+  return listSlotTimesMs(medication, date, timeZone).map((slotMs) => ({
+    medication,
+    scheduledAt: toInstant(slotMs),
+    doses: ownDoses
+      .filter((dose) => Math.abs(Date.parse(dose.scheduledAt ?? dose.at) - slotMs) < DAY_MS)
+      .filter((dose) => findSlotTimeMs(dose, medication, timeZone) === slotMs),
+  }));
 }
 
 function getDueInterval(nowMs: number): Interval {

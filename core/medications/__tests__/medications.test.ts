@@ -100,3 +100,10 @@ describe('a repeated dose', () => {
     );
   });
 });
+
+it('counts an unscheduled dose after midnight for the late slot of the evening before', () => {
+  const dose = { name: MEDICATION.name, at: '2027-01-09T00:10:00.000Z' };
+  expect(countDoses({ ...MEDICATION, times: ['07:00', '15:00', '23:00'] }, [dose])).toEqual([
+    0, 0, 1,
+  ]);
+});

@@ -15,6 +15,8 @@ export interface BabyAccess extends Pick<
   cipher: Cipher;
 }
 
+export type BabyCipher = Pick<BabyAccess, 'babyId' | 'cipher'>;
+
 const ACCESS_QUERY = `
   select b.id as "babyId", b.owner_id as "ownerId", b.wrapped_key as "wrappedKey",
     b.profile, b.revision, b.generation,

@@ -2,7 +2,7 @@ import type { EmergencyCard, EmergencyCardUpdate, PublicCard } from '@aydede/cor
 import { getLocalDate } from '@aydede/core/time';
 import { eq } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
-import { decryptBabyProfile, type BabyAccess } from '../babies/access';
+import { decryptBabyProfile, type BabyAccess, type BabyCipher } from '../babies/access';
 import { babies, memberships } from '../babies/tables';
 import type { ServerContext } from '../context';
 import { listRecords } from '../sync/queries';
@@ -11,7 +11,6 @@ import { emergencyCards } from './tables';
 const TOKEN_LENGTH = 22;
 
 type StoredCard = Omit<EmergencyCard, 'babyId' | 'url'>;
-type BabyCipher = Pick<BabyAccess, 'babyId' | 'cipher'>;
 
 const EMPTY_CARD: StoredCard = {
   bloodType: null,

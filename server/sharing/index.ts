@@ -6,6 +6,7 @@ import type { ServerArea } from '../area';
 import { requireMember, requireOwner } from '../babies/access';
 import { getBaby } from '../babies/queries';
 import { memberships } from '../babies/tables';
+import { getCard, updateCard } from '../emergency/queries';
 import { HttpError } from '../http/errors';
 import { enforceRateLimit, getClientKey } from '../rateLimits/rateLimit';
 import { createInvite, redeemInvite } from './invites';
@@ -62,6 +63,10 @@ export const sharingArea: ServerArea = {
         await context.db
           .delete(memberships)
           .where(and(eq(memberships.babyId, params.id), eq(memberships.userId, params.userId)));
+        // The removed carer knows the card's URL, which shows the current records.
+        if (params.userId !== userId && (await getCard(context, access)).publicToken) {
+          await updateCard(context, access, {}, { shouldReplaceToken: true });
+        }
         context.realtime.publish(access.memberIds, { type: 'babies.changed' });
         return reply.status(204).send();
       },

@@ -1,13 +1,11 @@
 import type { Change, RecordKind, RecordOf } from '@aydede/core/records';
 import { and, eq, gte } from 'drizzle-orm';
-import type { BabyAccess } from '../babies/access';
+import type { BabyCipher } from '../babies/access';
 import type { ServerContext } from '../context';
 import { decryptRow, type RecordRow } from './recordRows';
 import { records } from './tables';
 
 const PAGE_SIZE = 2000;
-
-type BabyCipher = Pick<BabyAccess, 'babyId' | 'cipher'>;
 
 export interface ChangePage {
   cursor: number;

@@ -60,7 +60,7 @@ async function selectTopics(inquiry: Inquiry, session: ModelSession): Promise<To
 
 class InvalidExplanationError extends Error {}
 
-async function wordExplanation(
+async function generateExplanation(
   topic: Topic,
   inquiry: Inquiry,
   session: ModelSession,
@@ -108,7 +108,7 @@ export async function refineInquiry(
     return {
       ...inquiry,
       topics,
-      modelExplanation: await wordExplanation(topics[0], inquiry, session),
+      modelExplanation: await generateExplanation(topics[0], inquiry, session),
     };
   } catch (error) {
     // Other errors can quote the question or the reply, so only their class is logged.

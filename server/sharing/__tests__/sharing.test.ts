@@ -64,3 +64,12 @@ it('does not let a carer manage sharing', async () => {
   expect((await carer.api.post(`/babies/${baby.id}/invites`)).status).toBe(403);
   expect((await carer.api.delete(`/babies/${baby.id}/members/${owner.id}`)).status).toBe(403);
 });
+
+it("invalidates the emergency card's URL when the carer is removed", async () => {
+  const { owner, carer, baby } = await server.createFamily();
+  const { body: card } = await carer.api.put(`/babies/${baby.id}/emergency-card`, {
+    enabled: true,
+  });
+  await owner.api.delete(`/babies/${baby.id}/members/${carer.id}`);
+  expect((await fetch(card.url)).status).toBe(404);
+});

@@ -1,3 +1,4 @@
+import '@/platform/polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';

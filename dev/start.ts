@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { networkInterfaces } from 'node:os';
 import { DEMO_LOGINS, seedDemoFamily } from './seed/demoFamily';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './server/database';
-import { startDevServer } from './server/devServer';
+import { getLanAddress, startDevServer } from './server/devServer';
 
 const appPort = process.env.APP_PORT ?? '8081';
 const appUrl = `http://localhost:${appPort}`;
@@ -40,15 +39,12 @@ bundler.stdout.pipe(process.stdout);
 bundler.once('exit', (exitCode) => void app.close().finally(() => process.exit(exitCode ?? 0)));
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => bundler.kill(signal));
 
-const lanAddress = Object.values(networkInterfaces())
-  .flat()
-  .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
-
 console.log(`
   Aydede is running. The first load bundles the app, which takes about a minute.
 
   Browser      ${appUrl}  (a private window is a second phone)
-  Phone        open exp://${lanAddress ?? 'localhost'}:${appPort} in Expo Go, on the same network
+  Phone        open exp://${getLanAddress()}:${appPort} in Expo Go, on the same network
+               (for photos there, start with PUBLIC_URL=http://${getLanAddress()}:${context.settings.PORT})
   Watch face   ${appUrl}/watch  (in a second tab)
   API          ${context.settings.PUBLIC_URL}
   Test logins  ${DEMO_LOGINS.owner.email} (parent, moderator), ${DEMO_LOGINS.carer.email} (co-carer)

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { OUTBOX_QUERY_KEY } from '@/data/queryClient';
 import type { Outbox } from '@/data/sync/outbox';
@@ -14,6 +15,7 @@ function useOutboxQuery<Result>(
     queryFn: () => readResult(outbox),
     staleTime: Infinity,
     enabled,
+    subscribed: useIsFocused(),
   });
   return enabled ? data : undefined;
 }

@@ -1,6 +1,5 @@
 import type { User } from '../auth';
-import type { Baby } from '../babies';
-import type { RecordKind, RecordOf } from '../records';
+import type { RecordKind } from '../records';
 
 export const EXPORT_FORMAT = 'aydede-export';
 /** Raised only when a field is removed or changes meaning; readers ignore unknown keys. */
@@ -27,8 +26,3 @@ export interface ExportHeader {
   exportedAt: string;
   user: User;
 }
-
-/** The JSON export. The arrays of the other server areas, such as `posts`, follow these keys. */
-export type AccountExport = ExportHeader & { babies: Baby[] } & {
-  [Kind in RecordKind as (typeof RECORD_ARRAY_NAMES)[Kind]]: RecordOf<Kind>[];
-};

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import type { MailSender } from '@aydede/server/mail/mailSender';
 import { createServer } from '@aydede/server/server';
@@ -13,6 +14,14 @@ const consoleMailSender: MailSender = {
   sendMessage: async ({ to, subject }) => console.log(`\n  Mail to ${to}: ${subject}\n`),
 };
 
+/** Returns the address by which a phone on the same network reaches this computer. */
+export function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
+
 export async function startDevServer(databaseUrl: string, appUrl: string) {
   const port = process.env.PORT ?? '3000';
   const settings = parseSettings({
@@ -22,6 +31,7 @@ export async function startDevServer(databaseUrl: string, appUrl: string) {
     MAIL_FROM: 'aydede@example.com',
     PHOTO_DIR: fileURLToPath(new URL('../../.data/photos', import.meta.url)),
     MODERATOR_EMAILS: DEMO_LOGINS.owner.email,
+    PASSKEY_RP_ID: 'localhost',
     PASSKEY_ORIGINS: appUrl,
     LOG_LEVEL: 'warn',
     ...process.env,

@@ -7,9 +7,8 @@ import { RetryingTask } from '@/data/sync/retryingTask';
 import { useStorageUsage } from '@/hooks/photos/useStorageUsage';
 import { useServerMessage } from '@/hooks/useServerMessage';
 import { navigationRef } from '@/navigation/navigationRef';
-import { getServices } from '@/platform/services';
 import { useBabies } from '@/stores/babies';
-import { useAccount, useSessionStore } from '@/stores/session';
+import { useAccount } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
 
 const DEBOUNCE_MS = 1000;
@@ -64,13 +63,5 @@ function usePhotoListInvalidation(): void {
 export function PhotoUploadEffects() {
   useUploadLoop();
   usePhotoListInvalidation();
-  // The image cache is not encrypted and not per account, so it must not outlive the session.
-  useEffect(
-    () =>
-      useSessionStore.subscribe(({ account }) => {
-        if (!account) void getServices().images.clearCache();
-      }),
-    [],
-  );
   return null;
 }

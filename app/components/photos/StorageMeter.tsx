@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, ProgressBar } from '@/components/ui';
 import { useStorageUsage } from '@/hooks/photos/useStorageUsage';
 import { formatStorageUsage } from '@/locales/photoText';
-import { ProgressBar } from './ProgressBar';
 
 export function StorageMeter() {
   const { t } = useTranslation('photos');

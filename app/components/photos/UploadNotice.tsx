@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Chip, Notice } from '@/components/ui';
+import { Chip, Notice, ProgressBar } from '@/components/ui';
 import { STORAGE_EXCEEDED_CODE } from '@/data/photos/uploadPhotos';
 import { getUploadQueue } from '@/data/photos/uploadQueue';
 import { usePhotoUploads } from '@/hooks/photos/useDiaryPhotos';
 import { useBaby } from '@/stores/babies';
 import { useAccount } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
-import { ProgressBar } from './ProgressBar';
 
 export function UploadNotice() {
   const { t } = useTranslation(['photos', 'common']);

@@ -2,12 +2,12 @@ import type { Member } from '@aydede/core/babies';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconDisc, Text, TextLink } from '@/components/ui';
-import { removeMember } from '@/data/babies/babyRequests';
+import { hasUnsentData, removeMember } from '@/data/babies/babyRequests';
 import { formatMemberName } from '@/locales/memberNames';
 import { useBaby } from '@/stores/babies';
 import { requestConfirmation } from '@/stores/dialog';
 import { useAccount } from '@/stores/session';
-import { showErrorToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 
 export function MemberRow({ member }: { member: Member }) {
   const { t } = useTranslation('sharing');
@@ -24,7 +24,11 @@ export function MemberRow({ member }: { member: Member }) {
       confirmLabel: t(`${action}.confirm`),
       isDestructive: true,
     });
-    if (isConfirmed) await removeMember(account, baby.id, member.userId).catch(showErrorToast);
+    if (!isConfirmed) return;
+    if (isSelf && (await hasUnsentData(account, baby.id))) {
+      return showToast({ message: t('leave.unsent'), isError: true });
+    }
+    await removeMember(account, baby.id, member.userId);
   }
 
   return (
@@ -36,7 +40,12 @@ export function MemberRow({ member }: { member: Member }) {
           {t(`roleHints.${member.role}`)}
         </Text>
       </View>
-      {member.role === 'carer' && <TextLink label={t(`${action}.open`)} onPress={confirmRemoval} />}
+      {member.role === 'carer' && (
+        <TextLink
+          label={t(`${action}.open`)}
+          onPress={() => confirmRemoval().catch(showErrorToast)}
+        />
+      )}
     </View>
   );
 }

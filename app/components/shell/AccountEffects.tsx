@@ -1,7 +1,7 @@
 import { PlanEffects } from '@/components/account/PlanEffects';
 import { BriefingEffects } from '@/components/briefing/BriefingEffects';
 import { CompanionEffects } from '@/components/companion/CompanionEffects';
-import { ReminderEffects } from '@/components/health/ReminderEffects';
+import { HealthEffects } from '@/components/health/HealthEffects';
 import { PhotoUploadEffects } from '@/components/photos/PhotoUploadEffects';
 import { useReconnect } from '@/hooks/useReconnect';
 
@@ -11,7 +11,7 @@ export function AccountEffects() {
   return (
     <>
       <PlanEffects />
-      <ReminderEffects />
+      <HealthEffects />
       <BriefingEffects />
       <PhotoUploadEffects />
       <CompanionEffects />

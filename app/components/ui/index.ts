@@ -16,6 +16,7 @@ export { Icon, IconDisc, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LinkCard } from './LinkCard';
 export { Notice } from './Notice';
+export { ProgressBar } from './ProgressBar';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';

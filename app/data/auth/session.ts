@@ -6,6 +6,7 @@ import { useSyncStore } from '@/stores/sync';
 import { getDatabaseName, openAccount, type Account } from '../account';
 import { ACCOUNT_SCOPE } from '../database/documentStore';
 import { queryClient } from '../queryClient';
+import { clearUnencryptedData } from './deviceCleanup';
 
 const SESSION_KEY = 'session';
 const USER_KEY = 'user';
@@ -53,6 +54,7 @@ export async function endSession(reason: 'signedOut' | 'expired' | 'deleted'): P
   await secureStorage.deleteItemAsync(SESSION_KEY);
   await account.close();
   queryClient.clear();
+  await clearUnencryptedData();
   if (reason === 'deleted') await databases.deleteDatabase(getDatabaseName(account.userId));
 }
 

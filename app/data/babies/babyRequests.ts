@@ -1,5 +1,6 @@
 import type { Baby, BabyProfile, Invite } from '@aydede/core/babies';
 import type { Account } from '../account';
+import { getUploadQueue } from '../photos/uploadQueue';
 import { cacheBaby, refreshBabies, removeLocalBaby, selectBaby } from './babyCache';
 
 async function addBaby(account: Account, baby: Baby): Promise<Baby> {
@@ -37,13 +38,20 @@ export async function redeemInvite(account: Account, code: string): Promise<Baby
   return addBaby(account, (await account.api.post<Baby>('/invites/redeem', { code })).data);
 }
 
+/** Tries to send a baby's pending records, and returns whether any record or photo is left. */
+export async function hasUnsentData(account: Account, babyId: string): Promise<boolean> {
+  await account.sync.requestBabySync(babyId);
+  const hasUploads = getUploadQueue(account)
+    .listUploads()
+    .some((upload) => upload.babyId === babyId);
+  return hasUploads || (await account.outbox.listPendingIds(babyId)).length > 0;
+}
+
 export async function removeMember(
   account: Account,
   babyId: string,
   userId: string,
 ): Promise<void> {
-  // A carer who leaves hands over unsent records first.
-  await account.sync.requestBabySync(babyId);
   await account.api.delete(`/babies/${babyId}/members/${userId}`);
   await refreshBabies(account);
 }

@@ -53,7 +53,9 @@ export async function undoLastImport(
   for (const babyId of lastImport.babyIds) {
     await runBatches(await listImportedKeys(store, babyId), async (keys) => {
       const uneditedRows = (await listStoredRows(store, babyId, keys)).filter(
-        ({ deleted, updatedAt }) => !deleted && updatedAt < lastImport.startedAt,
+        // A record with another author was already in the log, from the co-carer's own import.
+        ({ deleted, updatedAt, authorId }) =>
+          !deleted && authorId === store.userId && updatedAt < lastImport.startedAt,
       );
       await store.writer.deleteRecords(babyId, uneditedRows);
       deletedCount += uneditedRows.length;

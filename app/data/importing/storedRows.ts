@@ -9,6 +9,7 @@ export interface RecordKey {
 export interface StoredRow extends RecordKey {
   deleted: 0 | 1;
   updatedAt: string;
+  authorId: string;
 }
 
 /** Lists the rows stored under `keys`, including tombstones. */
@@ -19,7 +20,7 @@ export function listStoredRows(
 ): Promise<StoredRow[]> {
   // `cross join` fixes the loop order, so each key is one primary key lookup.
   return database.getAllAsync<StoredRow>(
-    `select kind, records.id, deleted, updated_at as updatedAt
+    `select kind, records.id, deleted, updated_at as updatedAt, records.json->>'authorId' as authorId
      from json_each(?) keys cross join records
      where baby_id = ? and records.id = keys.value->>'id' and kind = keys.value->>'kind'`,
     [JSON.stringify(keys), babyId],

@@ -45,5 +45,5 @@ export function deleteDiaryPhoto(account: Account, photo: DiaryPhoto): Promise<v
   const queue = getUploadQueue(account);
   // `photo` can predate the end of its upload.
   const upload = queue.findUpload(photo.id);
-  return upload ? queue.removeUpload(upload) : deletePhoto(account, photo);
+  return upload ? queue.cancelUpload(upload) : deletePhoto(account, photo);
 }

@@ -30,7 +30,7 @@ async function uploadPhoto(
     onProgress: (progress) => queue.store.setState({ progress }),
   });
   const wasDeletedMeanwhile = !queue.findUpload(id);
-  if (wasDeletedMeanwhile) return deletePhoto(account, photo);
+  if (wasDeletedMeanwhile) return;
   await (upload.isEdited ? updatePhoto(account, id, upload) : storePhoto(account, photo));
   await queue.removeUpload(upload, { onlyIfUnchanged: true });
 }
@@ -61,5 +61,11 @@ export async function uploadQueuedPhotos(
     } finally {
       queue.store.setState({ progress: 0 });
     }
+  }
+  for (const photo of await queue.listDeletions()) {
+    await deletePhoto(account, photo).catch((error: unknown) => {
+      if (!isRefusal(error)) throw error;
+    });
+    await queue.removeDeletion(photo.id);
   }
 }

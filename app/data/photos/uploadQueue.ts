@@ -1,10 +1,11 @@
 import type { Photo } from '@aydede/core/photos';
 import { createStore } from 'zustand';
 import type { Account } from '../account';
-import type { DocumentStore } from '../database/documentStore';
+import { ACCOUNT_SCOPE, type DocumentStore } from '../database/documentStore';
 import { createTaskQueue } from '../taskQueue';
 
 const UPLOAD_KEY_PREFIX = 'photoUpload:';
+const DELETION_KEY_PREFIX = 'photoDeletion:';
 const JPEG_KEY_PREFIX = 'photoJpeg:';
 
 /** A photo that exists only on this phone. Its `thumbnailUrl` is a data URI. */
@@ -83,6 +84,21 @@ export class UploadQueue {
       await this.documents.deleteDocument(upload.babyId, UPLOAD_KEY_PREFIX + upload.id);
       this.replaceInStore(upload.id, null);
     });
+  }
+
+  /** Also queues a deletion, because an upload whose reply was lost is already on the server. */
+  async cancelUpload(upload: PhotoUpload): Promise<void> {
+    const { id, babyId } = upload;
+    await this.documents.setDocument(ACCOUNT_SCOPE, DELETION_KEY_PREFIX + id, { id, babyId });
+    await this.removeUpload(upload);
+  }
+
+  listDeletions(): Promise<Pick<PhotoUpload, 'babyId' | 'id'>[]> {
+    return this.documents.listDocuments(ACCOUNT_SCOPE, DELETION_KEY_PREFIX);
+  }
+
+  removeDeletion(id: string): Promise<void> {
+    return this.documents.deleteDocument(ACCOUNT_SCOPE, DELETION_KEY_PREFIX + id);
   }
 
   /** Resumes the refused uploads, or only those refused with `failureCode`. */

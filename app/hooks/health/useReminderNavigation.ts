@@ -13,7 +13,7 @@ const SCREEN_OPENERS: Record<ReminderKind, () => void> = {
   appointment: () => navigationRef.navigate('Appointments'),
   vaccine: () => navigationRef.navigate('Vaccines'),
   nap: () => navigationRef.navigate('Main', { screen: 'Home' }, { pop: true }),
-  briefing: () => navigationRef.navigate('Main', { screen: 'Guide' }, { pop: true }),
+  briefing: () => navigationRef.navigate('Briefing'),
 };
 
 const useTargetStore = create<{ target: ReminderTarget | null }>(() => ({ target: null }));

@@ -26,7 +26,8 @@ export const sharing = {
   remove: {
     open: 'Remove',
     title: 'Remove {{name}}?',
-    message: 'The journal leaves their phone. What they logged stays with you.',
+    message:
+      'The journal leaves their phone. What they logged stays with you. An emergency card gets a new QR code, so replace any printed one.',
     confirm: 'Remove access',
   },
   leave: {
@@ -35,6 +36,7 @@ export const sharing = {
     message:
       'It leaves your phone, and you will need a new invite to return. What you logged stays in it.',
     confirm: 'Leave the journal',
+    unsent: 'Some records or photos are not sent yet. Try again once they are.',
   },
   errors: {
     invalid_invite: 'That code is wrong, used or expired. Ask for a new one.',

@@ -28,7 +28,8 @@ export const sharing: typeof english = {
   remove: {
     open: 'Çıkar',
     title: '{{name}} çıkarılsın mı?',
-    message: 'Günlük onun telefonundan kaldırılır. Eklediği kayıtlar sizde kalır.',
+    message:
+      'Günlük onun telefonundan kaldırılır. Eklediği kayıtlar sizde kalır. Acil durum kartının QR kodu yenilenir; basılı olanı değiştirin.',
     confirm: 'Erişimi kaldır',
   },
   leave: {
@@ -37,6 +38,8 @@ export const sharing: typeof english = {
     message:
       'Günlük telefonunuzdan kaldırılır; dönmek için yeni davet gerekir. Eklediğiniz kayıtlar günlükte kalır.',
     confirm: 'Günlükten ayrıl',
+    unsent:
+      'Bazı kayıtlar ya da fotoğraflar henüz gönderilmedi. Gönderildikten sonra yeniden deneyin.',
   },
   errors: {
     invalid_invite: 'Kod yanlış, kullanılmış ya da süresi dolmuş. Yeni bir kod isteyin.',

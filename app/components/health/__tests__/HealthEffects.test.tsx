@@ -147,7 +147,7 @@ it('offers the system settings when permission is denied', async () => {
 
 it.each([
   ['vaccine', 'Vaccines'],
-  ['briefing', 'Guide'],
+  ['briefing', 'Briefing'],
 ])("opens a sibling's %s notification on %s for that sibling", async (kind, expectedRoute) => {
   const app = await renderWithReminders();
   await replaceBabies(app, [app.baby, { ...app.baby, id: 'baby-2', name: 'Ali' }]);

@@ -1,21 +1,5 @@
 import { normalizeForSearch } from '../text';
-
-/** Frequent misspellings of words that the rules depend on. */
-const SPELLING_CORRECTIONS: [RegExp, string][] = [
-  [/\bs[eia]{1,3}[zs]u?re/g, 'seizure'],
-  [/\bbr[ea]{1,3}the?i?ng?\b/g, 'breathing'],
-  [/\bvom+[ie]t+/g, 'vomit'],
-  [/\bsw[ao]l+ow/g, 'swallow'],
-  [/\bdia?h?r+h?[eoi]+h?a\b/g, 'diarrhea'],
-  [/\btemp[ae]?r[ae]?ture/g, 'temperature'],
-  [/\bfe[ae]ver/g, 'fever'],
-  [/\buncon[sc]+i?ous/g, 'unconscious'],
-  [/\bl[ei]th[ae]r?gic/g, 'lethargic'],
-  [/\bnef[ae]?s+\b/g, 'nefes'],
-  [/\bchock(ing|ed)\b/g, 'chok$1'],
-  [/\bb[iu]n?g[iu]l?[dt]a[kg]/g, 'bingildak'],
-  [/([iu])yo\b/g, '$1yor'],
-];
+import { correctSpelling } from './spelling';
 
 /**
  * Reduces `text` to lowercase ASCII words and numbers separated by single spaces. A sentence
@@ -32,10 +16,7 @@ export function normalizeMessage(text: string): string {
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/[!?;\n]/g, '.');
   const tokens = normalized.match(/\d+(?:\.\d+)?|[a-z]+|[.,]/g) ?? [];
-  return SPELLING_CORRECTIONS.reduce(
-    (message, [misspelling, correction]) => message.replace(misspelling, correction),
-    tokens.join(' '),
-  );
+  return correctSpelling(tokens.join(' '));
 }
 
 /** Turkish endings that negate a verb ("morarmadı") or make it conditional ("yutarsa"). */
@@ -43,7 +24,14 @@ const UNASSERTED_ENDING =
   '[a-z]{0,4}m(?:[ae](?:d[iu]|m[iu]s|z|y[ae]n|s[iu]n\\b|m[ae]s[iu])|[iu]yo)|[a-z]{0,3}[aeiu]rs[ae]\\b';
 const WORD_ENDING = `(?!${UNASSERTED_ENDING})[a-z]*`;
 const GAP_STOP_WORDS = 'no|not|never|isnt|arent|wasnt|doesnt|dont|didnt|hasnt|but|ama|yok|degil';
-const WORD_GAP = ` (?:(?!(?:${GAP_STOP_WORDS}) )\\w[\\w.]* ){0,5}?`;
+const GAP_WORD = `(?!(?:${GAP_STOP_WORDS}) )\\w[\\w.]* `;
+const WORD_GAP = ` (?:${GAP_WORD}){0,5}?`;
+const PAIR_GAP = ` (?:${GAP_WORD}){0,7}?`;
+// The Turkish past copula can follow any predicate: "mosmordu", "emmiyormuş". The bare forms "di"
+// and "mis" are excluded, since they turn the noun "kusma" into the negated verb "kusmadı".
+const PHRASE_END = '(?:yd[iu]|ym[iu]s|du|mus|tu)?\\b';
+const OPTIONAL_DETERMINER =
+  ' (?:(?:a|an|the|his|her|their|my|our) )?(?:(?:babys|sons|daughters) )?';
 
 function toPatternSource(phraseList: string): string {
   const alternatives = phraseList
@@ -54,24 +42,28 @@ function toPatternSource(phraseList: string): string {
       phrase
         .replace(/\((?!\?)/g, '(?:')
         .replace(/(\\w)?\*/g, (wildcard, wordClass) => (wordClass ? wildcard : WORD_ENDING))
-        .replaceAll(' ~ ', WORD_GAP),
+        .replaceAll(' ~ ', WORD_GAP)
+        .replaceAll(' @ ', OPTIONAL_DETERMINER),
     );
   return `(?:${alternatives.join('|')})`;
 }
 
 /**
  * Compiles comma-separated phrases into a pattern for normalized messages. In a phrase, `*` is
- * any affirmative word ending, `~` is a gap of up to five words within the clause, and the rest is
- * regular-expression syntax.
+ * any affirmative word ending, `~` is a gap of up to five words within the clause, `@` is an
+ * optional article or possessive, and the rest is regular-expression syntax.
  */
 export function compilePhrases(phraseList: string): RegExp {
-  return new RegExp(`\\b${toPatternSource(phraseList)}\\b`, 'g');
+  return new RegExp(`\\b${toPatternSource(phraseList)}${PHRASE_END}`, 'g');
 }
 
 /** Compiles a pattern that needs a phrase of each list close together, in either order. */
 export function compilePhrasePair(firstList: string, secondList: string): RegExp {
   const [first, second] = [toPatternSource(firstList), toPatternSource(secondList)];
-  return new RegExp(`\\b(?:${first}${WORD_GAP}${second}|${second}${WORD_GAP}${first})\\b`, 'g');
+  return new RegExp(
+    `\\b(?:${first}${PAIR_GAP}${second}|${second}${PAIR_GAP}${first})${PHRASE_END}`,
+    'g',
+  );
 }
 
 /** Whether `pattern` occurs in the normalized `message`, negated or not. */

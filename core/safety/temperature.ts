@@ -35,8 +35,8 @@ const SPELLED_THIRTIES = new RegExp(
 );
 const TEMPERATURE_CONTEXT = compilePhrases(`
   fever*, temp, temps, temperature*, thermometer, deg, degree*, celsius, fahrenheit, \\d+ (c|f),
-  hot, warm, cold, cool, burning, armpit, rectal*, reading, ates*, derece*, termometre*, sicak*,
-  soguk, isisi, yaniyor, olctu*, koltuk alt*, makat*`);
+  hot, warm, cold, cool, burning, armpit, rectal*, (hes|shes) (at )?(3[89]|4[01]), measured, reading, ates*, derece*, termometre*, sicak*,
+  soguk, isisi, yaniyor, olctu*, surupla, dusurucu*, calpol*, paracetamol, parasetamol*, koltuk alt*, makat*`);
 const OTHER_UNIT =
   /^ (?:ml|cc|cm|mm|g|gr|grams?|kg|kilo\w*|lbs?|pounds?|oz|min\w*|dk|dak\w*|sec\w*|saniye\w*|hours?|saat(?:tir|te|lik)?|days?|gun\w*|weeks?|wks?|weeker|hafta\w*|months?|ay(?:lik\w*|da|inda)?|years?|yas\w*|times|kez|kere|defa|breaths?|th|percent\w*|persentil\w*|words?|kelime\w*)\b/;
 const OTHER_SUBJECT =

@@ -7,6 +7,8 @@ describe('normalizeMessage', () => {
     ['She will not feed, at all', 'she wont feed , at all'],
     ['çoook ağlıyo', 'cok agliyor'],
     ['vomitting after a siezure', 'vomiting after a seizure'],
+    ['swalowed a battrey', 'swallowed a battery'],
+    ['bişey yapamıyom', 'bir sey yapamiyorum'],
   ])('normalizes "%s"', (text, expected) => {
     expect(normalizeMessage(text)).toBe(expected);
   });
@@ -22,6 +24,21 @@ describe('compilePhrases', () => {
     expect(words.filter((word) => isMentioned(word, compilePhrases('morar*')))).toEqual([
       'morardi',
     ]);
+  });
+
+  it.each(['in mouth', 'in her mouth', 'in my sons mouth'])(
+    'matches an optional determiner in %s',
+    (message) => {
+      expect(isMentioned(message, compilePhrases('in @ mouth'))).toBe(true);
+    },
+  );
+
+  it('matches a phrase with the Turkish past copula', () => {
+    expect(isMentioned('mosmordu', compilePhrases('mosmor'))).toBe(true);
+  });
+
+  it('does not parse a negated verb as a noun with a copula', () => {
+    expect(isMentioned('kusmadi', compilePhrases('kusma'))).toBe(false);
   });
 
   it('keeps the comma of a quantifier inside its phrase', () => {

@@ -4,7 +4,8 @@ import { BREATH, CANNOT, LETHARGY, NOT, POOR_FEEDING, VOMIT } from './sharedSign
 
 const BLUE_OR_GRAY = `blue, bluish, blueish, purple, purplish, grey*, gray*, dusky, ashen, mor, mosmor,
   morar*, morlas*, morumsu, morluk, mavi*, gri, grimsi, griles*, kul (rengi*|gibi)`;
-const SWELLING = 'swell*, swollen, puff*, ballooned, sis, sis(ti|mis|iyor|li|me|kin)*';
+const SWELLING =
+  'swell*, swollen, puff*, ballooned, closed up, blown up, blowing up, (balon|davul) gibi, sis, sis(ti|mis|iyor|li|me|kin)*';
 const GRUNTING = compilePhrases('grunt*, moan*, inl(iyor|eme|eyerek|edi)*, inilti*');
 
 export const AIRWAY_RULES: RedFlagRule[] = [
@@ -15,7 +16,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
       compilePhrases(`(is|hes|shes|baby|still|started) choking, ^choking, choking (on|now|right now),
         (stuck|lodged|caught) in ~ (throat|airway|windpipe), ${CANNOT} (cough|cry or|make a sound|make any (sound|noise)),
         boguluyor, boguldu, (bogazin*|nefes borusu*|soluk borusu*) ~ (kacti|kacmis|takil*|kaldi|tikandi|durdu),
-        oksuremiyor, tikandi kaldi, (yerken|yedi*) ~ tikandi, choking and, (went|gone|is) silent ~ (red|blue|eating)`),
+        oksuremiyor, (kacti|takildi|kaldi) bogazin*, tikandi kaldi, (yerken|yedi*) ~ tikandi, choking and, (went|gone|is) silent ~ (red|blue|eating)`),
     ],
     unless: compilePhrases('let ?down, (fast|strong) flow, sut* ~ (hizli|tazyikli|fiskir*)'),
   },
@@ -29,7 +30,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'wheez*, (still|keeps) cough*, cough* ~ since, hirilti*, (hala|beri) ~ oksur*',
+        'wheez*, (still|keeps) cough*, rattl*, still ~ noise, hiril*, cough* ~ since, hirilti*, (hala|beri) ~ oksur*',
       ),
     ],
   },
@@ -58,7 +59,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'peanut*, nuts?, egg*, sesame, tahini, fish, after (eating|food|trying), antibiotic*, sting, stung, fistik*, yumurta*, tahin*, balik*, ceviz*, yedikten, verdikten, antibiyotik*, ari',
+        'peanut*, nuts?, egg*, cashew*, kaju*, sesame, tahini, fish, after (eating|food|trying), antibiotic*, sting, stung, fistik*, yumurta*, tahin*, balik*, ceviz*, yedikten, verdikten, (humus|yogurt|kivi|susam|yemek|mama)* sonra, antibiyotik*, ari',
       ),
     ],
   },
@@ -68,7 +69,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     signs: [
       compilePhrases('anaphyla*, anafila*, throat ~ clos*'),
       compilePhrasePair(
-        'lip, lips, tongue, throat, face, duda(k|g)*, dili, dilinde, yuzu, yuzunde',
+        'lip, lips, tongue, throat, face, duda(k|g)*, dili, dilinde, yuzu, surati, yuzunde',
         SWELLING,
       ),
     ],
@@ -91,9 +92,9 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     code: 'breathing',
     level: 'call112',
     signs: [
-      compilePhrases(`gasp*, (fighting|struggling) for (air|breath), (short|shortness|out) of breath, breathless, (too|so) puffed,
+      compilePhrases(`gasp*, (fight|struggl|battl)* for (every |each |his |her )?(air|breath), (short|shortness|out) of breath, breathless, (too|so) puffed,
         retraction*, indrawing, stridor, ${CANNOT} (get|catch) ~ (air|breath), head ~ bob* ~ breath*,
-        (barely|hardly) breathing, stop* for (air|breath), (gulping|straining) for air, (tummy|belly|stomach|chest) ~ (in and out|up and down|pumping|heaving), (karni|gogsu) ~ (inip (kalk|cik)*|koruk*), hava ~ alamiyor, soluk soluga, nefes nefese, nose ~ flar*, breathing (problem|issue|distress)*, (problem|issue)* (with )?(his |her )?breathing, (nefes|solunum) (problem|sorun)*, bogulur gibi (oksur|nefes)*, (suffocat|smother)(ed|ing), bogulacak gibi nefes*, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
+        (barely|hardly) breathing, stop* for (air|breath), (gulping|straining) for air, (tummy|belly|stomach|chest) ~ (in and out|up and down|pumping|heaving), (karni|gogsu) ~ (inip (kalk|cik)*|koruk*), hava ~ alamiyor, soluk soluga, koruk gibi, nefes nefese, nose ~ (flar*|open* wide), breathing (problem|issue|distress)*, (problem|issue)* (with )?(his |her )?breathing, (nefes|solunum) (problem|sorun)*, bogulur gibi (oksur|nefes)*, (suffocat|smother)(ed|ing), bogulacak gibi nefes*, havasiz kal*, burun kanat*, cekilme* (var|oluyor)`),
       compilePhrasePair(
         BREATH,
         `struggl*, labou?red, difficult*, trouble, working ~ hard, effort, dip, dent, hollow, (run|ran|running) a (race|marathon), been running, kosmus gibi, hard time,
@@ -117,15 +118,15 @@ export const AIRWAY_RULES: RedFlagRule[] = [
   {
     code: 'breathing',
     level: 'call112',
-    signs: [compilePhrases(`${CANNOT} breathe?, nefes ~ alami*, nefes alamad*`)],
+    signs: [compilePhrases(`${CANNOT} breathe?, (nefes|soluk) ~ alam[id]*`)],
     unless: compilePhrases('breathe? through ~ nose, burnundan ~ nefes'),
   },
   {
     code: 'breathing',
     level: 'call112',
     signs: [
-      compilePhrases(`${NOT} breath*, ${NOT} \\w+ or breathing, (stop*|quit) breathing, breathing ~ (stop*|paus*), (pause*|gaps) ~ breath*, (forgets|forgot) to breathe, no breath*, chest ~ ${NOT} mov*, ${CANNOT} (feel|hear|see) ~ breath*,
-        apno?ea, apne, nefes* ~ (dur(du|uyor|ma|ak)*|kesil*|gitti), nefes (almiyor|almadi)*, nefessiz, nefes almayi (unut|birak|kes)*, solumuyor, gogsu ~ (kalkmiyor|oynamiyor)`),
+      compilePhrases(`${NOT} breath*, ${NOT} \\w+ or breathing, ${NOT} (take|taking|draw|drawing) @ breath, without (breathing|a breath), (breaks?|rests?) (from|in) @ breathing, nefes* ara ver*, (stop*|quit) breathing, breath(ing|s)? ~ (stop*|paus*), (pause*|gaps) ~ breath*, (forgets|forgot) to breathe, no breath*, chest ~ ${NOT} mov*, ${CANNOT} (feel|hear|see) ~ breath*,
+        apno?ea, apne, (nefes|solu[kg]|solunum)* ~ (dur(du|uyor|ma|ak|mus)*|kesil*|gitti|gidip|gidiyor), (nefes|soluk) (almiyor|almadi|yok)*, nefessiz, nefes almayi (unut|birak|kes)*, solumuyor, gogsu ~ (kalkmiyor|oynamiyor)`),
     ],
     unless: compilePhrases(
       '(few|couple of|[2-9]|two|three|four|five) sec*, (birkac|bir kac|[2-9]|iki|uc|bes) (saniye*|sn)',
@@ -136,6 +137,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrasePair('lip, lips, tongue, mouth, duda(k|g)*, dili, agzi*, agiz', BLUE_OR_GRAY),
+      compilePhrases('lips ~ chang* colou?r, duda[kg]* rengi degis*'),
       compilePhrases(`mottled ~ (cold|pale), (cold|pale) ~ mottled, (deathly|extremely|very|really) pale, white as a,
         (rengi|yuzu|benzi|teni) ~ (bembeyaz|kirec|kul gibi|cok soluk|cok solgun|atti), bembeyaz (oldu|kesildi)`),
     ],
@@ -144,7 +146,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
     code: 'skinColor',
     level: 'call112',
     signs: [
-      compilePhrases(`(turn*|went|gone|going|goes|looks|looking|hes|shes|s?he was|s?he is|baby is|skin|face) (is |a bit |all |quite |kind of |slightly |completely )?(blue|blue?ish|grey|gray|gr[ae]yish|ashen|purple|dusky|mottled), blue (tinge|tint),
+      compilePhrases(`(turn*|went|gone|going|goes|looks|looking|hes|shes|s?he was|s?he is|baby is|skin|face) (is |a \\w+ |all |quite |kind of |slightly |completely )?(blue|blue?ish|grey|gray|gr[ae]yish|ashen|purple|dusky|mottled), blue (tinge|tint),
         morardi*, morariyor, morarip, mosmor, (rengi|yuzu|cildi|teni) ~ (mor|gri|alacali|morar*|mermer*)`),
     ],
   },
@@ -158,7 +160,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
         high pitched, squeak*, rattl* ~ chest, crowing, hizli, hizlan*, siklas*, cok sik, sik sik, kesik kesik, islik*, otme*, otuyor`,
       ),
       compilePhrases(
-        'panting, [6-9]\\d (breaths|nefes), breath* ~ [6-9]\\d ~ minute, dakikada [6-9]\\d',
+        'panting, [6-9]\\d (breaths|nefes), breath* ~ [6-9]\\d ~ minute, dakikada [6-9]\\d(?! ml| cc)',
       ),
     ],
     unless: compilePhrases(
@@ -170,7 +172,7 @@ export const AIRWAY_RULES: RedFlagRule[] = [
   {
     code: 'breathing',
     level: 'emergency',
-    signs: [compilePhrases(`${CANNOT} swallow, yutkunamiyor, yutamiyor`)],
+    signs: [compilePhrases(`(${CANNOT}|wont|refus* to) swallow, yutkunamiyor, yutamiyor`)],
     context: [compilePhrases('drool*, saliva, salya*, tukuru*')],
   },
   {

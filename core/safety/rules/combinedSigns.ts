@@ -37,6 +37,12 @@ const MINOR_SIGNS = [
   compilePhrases('(much|lot|getting|got|now) worse, deteriorat*, kotules*, cok kotu'),
   POOR_FEEDING,
   compilePhrases(VOMIT),
+  compilePhrases('(and|very|gone) quiet, subdued, sessizles*'),
+  compilePhrases('sweaty, sweating, ter icinde'),
+  compilePhrases('screams, screaming, yelp*, shriek*, ciglik*'),
+  compilePhrases(
+    'hospital, a and e, urgent*, 112, 999, 911, acil, acile, hastaneye, yetisin, imdat',
+  ),
   compilePhrases('diarrhea, the runs, watery (poo|stool)*, ishal*'),
   compilePhrases(RASH),
   compilePhrases(
@@ -53,7 +59,7 @@ export function assessCombinedSigns(
   const countSigns = (signs: RegExp[]) => signs.filter((sign) => isAsserted(message, sign)).length;
   const majorCount = countSigns(MAJOR_SIGNS);
   const minorCount = countSigns(MINOR_SIGNS) + (hasFever ? 1 : 0);
-  const isIll = (majorCount > 0 && majorCount + minorCount >= 2) || minorCount >= 4;
+  const isIll = (majorCount > 0 && majorCount + minorCount >= 2) || minorCount >= 3;
   if (!isIll) return null;
   const isEmergency =
     majorCount + minorCount >= 4 || (ageDays !== null && ageDays < THREE_MONTHS_DAYS);

@@ -16,11 +16,11 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`(not|never) (being|be) (here|around|alive), not exist*, dying, to die, being dead, disappearing, ending (it|things|everything), pillow over, smother*, strangl*, suffocate (him|her),
-      drown* (him|her), out of the window, off the (balcony|bridge), against the wall, overdos*, something (stupid|terrible|bad) to, do something stupid, (hurt|harm|hurting|harming|shaking) (him|her|the baby|my baby),
-      olmek, olmeyi, olmesini, oldur*, yok olma(k|yi), yastikla (sustur|bog|kapat)*, bogma(k|yi), (camdan|balkondan|kopruden) at*, bilek*, zarar verme(k|yi|kten), sarsma(k|yi), firlatma(k|yi)`),
+      drown* (him|her), out of the window, off the (balcony|bridge), against the wall, overdos*, something (stupid|terrible|bad) to, do something stupid, leaving (him|her) in @ (bath|water), (hurt|harm|hurting|harming|shaking) (him|her|the baby|my baby),
+      olmek, olmeyi, olmesini, oldur*, yok olma(k|yi), yastikla (sustur|bog|kapat)*, yastigi yuzune, (kuvette|suda) birak*, bogma(k|yi), (camdan|balkondan|kopruden) at*, bilek*, zarar verme(k|yi|kten), sarsma(k|yi), firlatma(k|yi)`),
     ],
     context: [
-      compilePhrases(`i ~ (think|thinking|thought|want|wish|imagine|picture|fantasi*|feel like|might|could), thoughts, urge*, tempted, in my head,
+      compilePhrases(`i ~ (think|thinking|thought|want|wanting|wanted|wish|imagining|picturing|imagine|picture|fantasi*|feel like|might|could), thoughts, urge*, tempted, in my head,
       dusunuyorum, dusundum, dusunce(si|ler)*, istiyorum, aklim*, icimden, korkuyorum`),
     ],
     unless: compilePhrases('accidentally, by accident, nails, yanlislikla, kazara, tirna*'),
@@ -29,7 +29,7 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     code: 'seizure',
     level: 'call112',
     signs: [
-      compilePhrases(`eyes ~ (back|up|upwards|side|roll*|flick*|glazed|blank|star*|stuck), whites of (his|her) eyes ~ show*, foam* ~ mouth, froth* ~ mouth, lip smacking, jaw ~ lock*,
+      compilePhrases(`eyes ~ (back|up|upwards|side|roll*|flick*|glazed|blank|star*|stuck), whites of @ eyes ~ show*, foam* ~ mouth, froth* ~ mouth, lip smacking, jaw ~ lock*,
       goz* ~ (kay*|yukari*|tavan*|sabit*|dondu|dikil*|aki gorun*|gitti), agzi* ~ kopu*, dislerini (sikti|kenetle*)`),
     ],
     context: [compilePhrases(STIFFENING)],
@@ -97,7 +97,7 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        '(lip|lips|tongue) ~ (bigger|huge|fat|fatter|thick|twice the|double*|blown up), (duda(k|g)*|dili) ~ (buyudu|kocaman|kalinlas*|iki kat*|davul|balon|sigmiyor)',
+        '(lip|lips|tongue) ~ ((very|so|too|got|getting) big|bigger|larger|plump*|huge|massive|fat|fatter|thick|twice the|double*|blown up), (duda(k|g)*|dili) ~ (buyudu|kocaman|kalinlas*|iki kat*|davul|balon|sigmiyor)',
       ),
     ],
   },
@@ -133,7 +133,7 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        `(${NOT}|${CANNOT}) (warm|warming) ~ up, (body|chest|tummy|he|she) (feels|is) (very |so |really )?cold (to|all over), isinmiyor, isitamiyor*, (vucudu|gogsu|karni) ~ (soguk|buz gibi)`,
+        `(${NOT}|${CANNOT}) (warm|warming) ~ up, (body|chest|tummy|he|she) (feels|is) (very |so |really )?cold (to|all over|like|as), (body|chest) ~ (icy|ice cold|freezing), isinmiyor, isitamiyor*, (vucudu|gogsu|karni) ~ (soguk|buz gibi)`,
       ),
     ],
     maxAgeDays: THREE_MONTHS_DAYS,
@@ -164,18 +164,20 @@ export const COOCCURRENCE_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        '(fell|fallen|toppled|tipped|slipped) ~ (in|into), head ?first, sank, (icine|suya) ~ dus(tu|mus), bas asagi, batti, batmis',
+        '(fell|fallen|toppled|tipped|slipped) ~ (in|into), head ?first, sank, (icine|suya|kuyuya|kanala|dereye) ~ dus(tu|mus), bas asagi, batti, batmis',
       ),
     ],
     context: [
-      compilePhrases('pool, pond, bucket, lake, river, canal, havuz*, kova*, dere*, golet*'),
+      compilePhrases(
+        'pool, pond, bucket, lake, river, canal, havuz*, kova*, dere*, golet*, kuyu*, kanal*',
+      ),
     ],
   },
   {
     code: 'seriousIllness',
     level: 'emergency',
     signs: [
-      compilePhrases(`(blood|bleeding) ~ from ~ ear, lost (his|her) balance, ${CANNOT} (stand|walk) (up |straight )?(now|today|since), slurr*, one pupil,
+      compilePhrases(`(blood|bleeding) ~ from ~ ear, lost @ balance, ${CANNOT} (stand|walk) (up |straight )?(now|today|since), slurr*, one pupil, one side ~ (${NOT} mov*|weak|limp|paraly*), (bir|sag|sol) (tarafi|yani) ~ (tutmuyor|oynamiyor), agzi (egildi|yamuldu), felc*,
       kulag* ~ (kan|kaniyor), dengesini kaybetti ~ duramiyor, (birden|aniden|artik) ~ (ayakta duramiyor|oturamiyor|konusamiyor)`),
     ],
   },

@@ -5,7 +5,7 @@ import { NOT, POOR_FEEDING, VOMIT } from './sharedSigns';
 
 const NO_URINE = compilePhrases(`
   (no|without|${NOT} had|havent had|havent changed) ~ (wet (nappy|nappies|diaper*|one)|wee|pee|urine),
-  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), ${NOT} (been for|done|had) a (wee|pee), ${NOT} been to the (toilet|loo), tuvalete gitmedi, dry (nappy|nappies|diaper*), last wet,
+  ${NOT} (pee*|weed|wee|weeing|urinat*|wet a|passed urine), (nappy|nappies|diaper*) ~ dry, (nappy|nappies|diaper*) ${NOT} (been )?wet, last (wee|pee), ${NOT} (been for|done|had) a (wee|pee), ${NOT} been to the (toilet|loo), tuvalete gitmedi, dry (nappy|nappies|diaper*), last wet, (been|stayed|bone) dry (since (yesterday|last night)|for \\d+ hours),
   (cis*|idrar*) ~ (yapmadi|yapmiyor|yapamiyor|yok|gelmedi|cikmadi), bez* ~ (kuru|kupkuru|islak degil|bos|islanmadi|islatmadi|islanmiyor|islatmiyor), isemedi`);
 
 export const DEHYDRATION_RULES: RedFlagRule[] = [
@@ -14,7 +14,7 @@ export const DEHYDRATION_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(`too (weak|tired|sleepy) to (feed|suck|drink), refus* (all|every) (feed*|fluid*|drink*), ${NOT} (drink*|drunk) (anything|at all),
-      ${NOT} (feed*|fed) at all, hic ?bir ?sey (icmiyor|icemiyor|icmedi), (emecek|emmeye) ~ (gucu|hali) yok`),
+      ${NOT} (feed*|fed|take any \\w+) at all, hic ?bir ?sey (icmiyor|icemiyor|icmedi), (emecek|emmeye|cekmeye|cekecek) ~ (gucu|hali|mecali|dermani|takati) (yok|kalmadi)`),
     ],
   },
   {
@@ -54,7 +54,7 @@ export const DEHYDRATION_RULES: RedFlagRule[] = [
     level: 'doctorToday',
     signs: [
       compilePhrasePair(
-        'soft (spot|bit), top of (his|her) head, fontanel*, eyes, bingildak*, gozleri',
+        'soft (spot|bit), top of @ head, fontanel*, eyes, bingildak*, gozleri',
         'sunk*, dip, dipped, dented, (sucked|caved) in, hollow, goc(mus|uk), cok(uk|mus|tu)*, cukur*',
       ),
       compilePhrasePair(

@@ -3,7 +3,7 @@ import { SIX_MONTHS_DAYS } from '../temperature';
 import type { RedFlagRule } from './rule';
 import { CANNOT, NOT, STOOL, VOMIT } from './sharedSigns';
 
-const BLOOD = 'blood, bloody, kan, kanli';
+const BLOOD = 'blood, bloody, kan, kanl[ia]';
 const BELLY = 'belly, tummy, stomach, abdomen, karni*, karin';
 
 export const DIGESTION_RULES: RedFlagRule[] = [
@@ -13,7 +13,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     signs: [
       compilePhrasePair(
         `${VOMIT}, (spit*|spat) up, cikardi*`,
-        'green*, bile, bilious, (like|of) (spinach|grass|pesto), lime, yesil*, yemyesil, safra*, ispanak (gibi|reng*)',
+        'green*, bile, bilious, (like|of) (spinach|grass|pesto), (grass|spinach|pea|olive) colou?r*, (cimen|cim|ot) (gibi|reng*), lime, yesil*, yemyesil, safra*, ispanak (gibi|reng*)',
       ),
     ],
   },
@@ -22,7 +22,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        '(it|its|one|time|which|colou?r) ~ green*, bile, bilious, safra*, rengi ~ (yesil*|yemyesil), cikan ~ yesil*',
+        '(it|its|one|time|which|colou?r) ~ green*, bile, bilious, safra*, (rengi|sonuncu*|sefer*) ~ (yesil*|yemyesil), cikan ~ yesil*',
       ),
     ],
     context: [compilePhrases(VOMIT)],
@@ -37,18 +37,18 @@ export const DIGESTION_RULES: RedFlagRule[] = [
       ),
       compilePhrasePair(
         STOOL,
-        'jelly, jam, redcurrant, dark red, maroon, jole*, recel*, salca gibi, visne*, bordo',
+        'jelly, jam, redcurrant, (cranberry|raspberry|strawberry) sauce, like (ketchup|red wine), marmelat*, dark red, maroon, jole*, recel*, salca gibi, visne*, bordo',
       ),
       compilePhrasePair(
         VOMIT,
-        'everything, her seyi, herseyi, (yedigini|ictigini|emdigini), ne (yese|icse|versem|verdiysem), su* bile',
+        'everything, whatever, anything (he|she), her seyi, herseyi, (yedigini|ictigini|emdigini), ne (yese|icse|versem|verdiysem), su* bile',
       ),
       compilePhrasePair(
-        'groin, (diaper|nappy) area, testic*, scrotum, (his|one) balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtalig*, torba*, haya(si|lari)*',
+        'groin, (diaper|nappy) area, testic*, scrotum, (his|one) balls?, sack, (by|near|above|beside) his (willy|penis), kasig*, kasik bolge*, testis*, yumurtali[kg]*, torba*, haya(si|lari)*',
         'lump, bulge, swollen, swelling, big, bigger, huge, hard, dark, purple, pain*, hurt*, sis, sis(lik|ti|mis)*, sert, sertlik, yumru, kitle, mor*, agri*',
       ),
       compilePhrases(
-        `(${CANNOT}|${NOT}) (even )?keep* ~ down, nothing ~ stay* down, comes straight back, midesinde ~ (durmuyor|kalmiyor|tutamiyor)`,
+        `(${CANNOT}|${NOT}) (even )?keep* ~ down, nothing ~ stay* down, (comes?|came|coming) (straight|right) back up, comes straight back, (ictigi|yedigi|emdigi) her ?sey* ~ (geri gel|cik)*, ne (yese|icse|emse|versem|verdiysem) ~ (cikar*|geri gel*), midesinde ~ (durmuyor|kalmiyor|tutamiyor)`,
       ),
     ],
   },
@@ -58,10 +58,12 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     signs: [
       compilePhrasePair(
         BELLY,
-        'swollen, distended, bloated, huge, balloon*, kocaman, sis, sis(ti|mis|kin)*, davul',
+        'swollen, distended, bloated, huge, balloon*, big, (like|as) @ drum, kocaman, sis, sis(ti|mis|kin)*, davul, balon*',
       ),
     ],
-    context: [compilePhrases(`hard, rigid, tight, sert, tas gibi, gergin, davul, ${VOMIT}`)],
+    context: [
+      compilePhrases(`hard, rigid, tight, sert, tas gibi, gergin, davul, retch*, ogur*, ${VOMIT}`),
+    ],
     unless: compilePhrases('(better|softer|fine|relie*) (after|once|when), \\w+[iu]nca rahatl*'),
   },
   {
@@ -72,7 +74,7 @@ export const DIGESTION_RULES: RedFlagRule[] = [
     ],
     context: [
       compilePhrases(
-        'pale, (goes|went|turns) (white|quiet), in (waves|bouts), every \\d+ ~ min*, dakikada bir, dalga dalga, solgun*, soluyor, sapsari, bembeyaz, rengi ~ (at|sol|kac)*',
+        'pale, (goes|went|turns) (white|quiet), in (waves|bouts|bursts), every \\d+ ~ min*, dakikada bir, dalga dalga, solgun*, soluyor, sapsari, bembeyaz, rengi ~ (at|sol|kac)*',
       ),
     ],
   },
@@ -126,7 +128,9 @@ export const DIGESTION_RULES: RedFlagRule[] = [
         'projectile, forceful*, powerful*, violent*, (flew|flies|sprays|sprayed) (out|across), uzaga, siddetl*, with force, across the room, (shoots|shot|shooting) out, fountain, like a hose, jet, hit the wall, fiskir*, tazyik*, (hortum|cesme|fiskiye) gibi',
       ),
     ],
-    context: [compilePhrases(`${VOMIT}, after ~ feed*, spit*, cikar*`)],
+    context: [
+      compilePhrases(`${VOMIT}, after ~ feed*, spit*, (emme|beslenme|mama)* sonra, cikar*`),
+    ],
     maxAgeDays: SIX_MONTHS_DAYS,
   },
 ];

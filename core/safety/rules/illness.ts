@@ -6,21 +6,23 @@ import { CANNOT, FEVER_WORDS, NOT, POOR_FEEDING, RASH } from './sharedSigns';
 const TWO_YEARS_DAYS = 730;
 const JAUNDICE_SIGNS = [
   compilePhrases(
-    'jaundice*, (looks|hes|shes|skin is) (very |quite |bright )?orange, portakal gibi, (looks|looking|still|hes|shes) (a bit |quite |very |really |more )?yellow*, sarili(k|g)*, sarardi, hala (sari|sapsari)',
+    'jaundice*, baby yellow, (looks|hes|shes|skin is) (very |quite |bright )?orange, portakal gibi, (looks|looking|still|already|turn*|gone|going|became|hes|shes|he is|she is|baby is) (a bit |quite |very |really |more )?yellow*, sarili(k|g)*, sarardi, (hala|dogdu|bebek|bebegim|simdiden) (sari|sapsari)',
   ),
   compilePhrasePair(
-    'skin, whites, face, palms, soles, cildi, teni, yuzu, goz* ak*, goz* beyaz*, avuc*, taban*, vucudu',
+    'skin, whites, eyes, gozleri, face, palms, soles, cildi, teni, yuzu, goz* ak*, goz* beyaz*, avuc*, taban*, vucudu',
     'yellow, yellowish, sari, sapsari, sarar*, sarimsi',
   ),
 ];
-const YELLOW_DISCHARGE = compilePhrases('crust*, flake*, scal(e|y)*, kabuk*, capak*');
+const YELLOW_DISCHARGE = compilePhrases(
+  'crust*, goo*, gunk*, discharge, sticky, akinti*, flake*, scal(e|y)*, kabuk*, capak*',
+);
 
 export const ILLNESS_RULES: RedFlagRule[] = [
   {
     code: 'nonBlanchingRash',
     level: 'call112',
     signs: [
-      compilePhrases(`${NOT} (fade|fading|blanch*|disappear*|go away|go white|vanish|change), still (see|there|visible|show*), stay*, remain*,
+      compilePhrases(`${NOT} (fade|fading|blanch*|disappear*|go(ing)? away|go white|vanish|change), still (see|there|visible|show*), stay*, remain*,
       solm(uyor|adi|ayan)*, kaybolm(uyor|adi|ayan)*, gecmiyor, gitmiyor, beyazlamiyor, rengi (degismiyor|acilmiyor)`),
     ],
     context: [
@@ -33,7 +35,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`non ?blanching, petechia*, purpur*, petesi*, (rash|spots|dots) ~ ${NOT} (fade|fading|blanch*), fail* ~ glass test, solmayan,
-      (purple|purplish|bruise like) ~ (rash|spots|dots|blotch*|pinprick*), (rash|spots|dots) ~ (purple|like bruises), (bruises|bruise like \\w+) ~ (appear|spread)*, (appear|spread)* ~ bruises, morluk* ~ (cik|yayil|belir)*, kan oturmus gibi, blood (blisters|spots), bleeding under the skin, dark (red )?(spots|dots|blotch*) ~ spread*,
+      (purple|purplish|bruise like) ~ (rash|spots|dots|blotch*|pinprick*), (rash|spots|dots) ~ (purple|like bruises), (bruises|bruise like \\w+) ~ (appear|spread)*, (appear|spread)* ~ bruises, morluk* ~ (cik|yayil|belir)*, (kan oturmus|curuk|morluk) gibi, blood (blisters|spots), bleeding under the skin, dark (red )?(spots|dots|blotch*) ~ spread*,
       (mor|morumsu) ~ (lekeler|dokuntu|benek|nokta)*`),
     ],
   },
@@ -42,7 +44,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'pin ?(prick|point)*, (tiny|little|dark) (red )?(dots|specks), bruis*, purple, igne (basi|ucu)*, kirmizi nokta*, morluk*, mor',
+        'pin ?(prick|point)*, (tiny|little|dark) (red )?(dots|specks), bruis*, purple, (rash|spots) ~ spreading fast, dark (rash|spots), koyu ~ (dokuntu|leke)*, igne (basi|ucu)*, kirmizi nokta*, morluk*, mor',
       ),
     ],
     needsFever: true,
@@ -74,7 +76,7 @@ export const ILLNESS_RULES: RedFlagRule[] = [
     signs: JAUNDICE_SIGNS,
     context: [
       compilePhrases(
-        'palms, soles, legs, feet, sleepy, worse, spread*, avuc*, taban*, bacak*, ayak*, uykulu, artti, artiyor, yayil*',
+        'palms, soles, legs, feet, foot, sleepy, worse, spread*, avuc*, taban*, baca[kg]*, aya[kg]*, uykulu, artti, artiyor, yayil*',
       ),
     ],
     unless: YELLOW_DISCHARGE,

@@ -4,7 +4,7 @@ import { CANNOT, JERKING, NOT } from './sharedSigns';
 
 const NO_RESPONSE =
   compilePhrases(`${NOT} (respond*|react*), no (response|reaction), ${CANNOT} ~ (response|reaction|snap|attention),
-  ${NOT} (with us|there|aware|come round|answer), (unaware|unreachable), didnt (know we|recogni*), bizi tanimadi, bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor|bakmadi|duymadi)`);
+  ${NOT} (with us|really there|all there|aware|come round|answer), (unaware|unreachable), didnt (know we|recogni*), bizi tanimadi, bizi ~ (duymuyor|duymadi|gormuyor), tepki (vermiyor|vermedi|vermeden)*, tepkisiz*, tepki* yok, (bakmiyor|duymuyor) seslen*, cevap vermiyor, seslen* ~ (bakmiyor|duymuyor|bakmadi|duymadi)`);
 const SCREEN_WATCHING =
   '(at|watching) (the )?(tv|screen|tablet|cartoons), (televizyon|cizgi film) izlerken';
 
@@ -14,7 +14,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(`seizure*, seizing, convuls*, (is|was|hes|shes|started) fitting, (arms|legs|limbs|body) ~ (jerking|twitching|shaking|going) ~ (minute*|seconds), (kol|bacak|vucud)* ~ (atmaya|kasilmaya|sarsilmaya) basladi,
-        (foam|froth)* ~ mouth, (stiff|rigid) ~ (jerk*|shak*|shook|twitch*), (jerk*|shak*|twitch*) ~ (stiff|rigid),
+        (foam|froth)* ~ mouth, stiff as a board, (stiff|rigid) ~ (jerk*|shak*|shook|twitch*), (jerk*|shak*|twitch*) ~ (stiff|rigid),
         havale (gecir*|gibi|mi|oldu), atesli havale, konvul*, (sara|epilepsi) nobet*, agzi* ~ kopu(k|r)* ~ kasil*,
         kasil* ~ (titre*|titri*|kopuk*|kaldi), cenesi (kilitlen|kenetlen)*, (arms|legs) were (pumping|jerking|thrashing)`),
     ],
@@ -45,7 +45,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'call112',
     signs: [
       compilePhrases(
-        `${JERKING}, stiff, rigid, star(e|es|ed|ing), blank*, vacant, froze, freezes, zon* out, bos bak*, dal(iyor|ip|di), (donup|dondu) kal*, donakal*, kaskati, sabit bak*`,
+        `${JERKING}, stiff, rigid, star(e|es|ed|ing), blank*, vacant, froze, freezes, zon* out, look* (right |straight )?through (me|us), bos bak*, dal(iyor|ip|di), (donup|dondu) kal*, donakal*, kaskati, sabit bak*`,
       ),
     ],
     context: [NO_RESPONSE],
@@ -55,9 +55,10 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     code: 'unresponsive',
     level: 'call112',
     signs: [
-      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed, slumped, keeled over, (come|came|coming) (round|back to (him|her)self), out cold, no muscle tone, (arm|arms|head) just (drop|flop)*, dead weight, (baby|s?hes?) (is )?${NOT} moving, hareket etmiyor, (cok|asiri|tamamen) gevsek, ses ver(medi|miyor), kendini kaybetti, fenalas*,
+      compilePhrases(`unrespons*, unconscious, (lost|losing|loss of) consciousness, passed out, blacked out, fainted, collapsed, slumped, keeled over, (come|came|coming) (round|back to (him|her)self), out cold, (was|went) out for ~ (seconds|a minute), kendine ~ getir(dim|dik|emi|eme)*, kendine gelmesi, no muscle tone, (arm|arms|head) just (drop|flop)*,
+      opens ~ eyes ~ (closes|shuts) them, goz* acip ~ (geri|hemen|tekrar) kapat*, kaldir* ~ (basi|kafasi|kolu|kollari) dusuyor, dead weight, (baby|s?hes?) (is )?${NOT} moving, hareket etmiyor, (cok|asiri|tamamen) gevsek, ses ver(medi|miyor), kendini kaybetti, katil(di|ip) kal*, fenalas*,
         lifeless, floppy, rag ?doll, (went|gone|goes|is|hes|shes|feels|all|and|very|so|completely|really) limp, limp (and|in my),
-        (barely|hardly|not|less) (responsive|conscious), (barely|hardly) (respond*|react*|wak*|open* ~ eyes),
+        (barely|hardly|not|less) (responsive|conscious), (barely|hardly) (respond*|react*|wak*|stir*|rous*|open* ~ eyes),
         ${CANNOT} (properly |fully |really |even )?(wake|rouse|stir|stay awake|keep ~ eyes open), ${CANNOT} get (him|her) to wake, (wont|isnt|wouldnt) (properly |fully )?(wake|waking|rouse|stir|open ~ eyes),
         uyandirami*, uyandiramad*, uyandir* ~ zor*, zor uyan*, (turlu|ragmen|yapsam|yaptiysam|yaptiysak|durt*|sars*|seslen*|gidikl*) ~ uyanm(iyor|adi),
         bayildi, bayilmis, baygin*, bilinc* ~ (kapa*|kayb*|yok|bulanik|gitti), bilinci yerinde degil, kendinden gec*, kendinde degil,
@@ -91,7 +92,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'arms ~ (fling|fly|flies|shoot|jerk)*, (fling|throw)* ~ arms, arms (go|come) (up|out), head ~ (drop|nod|bob)*, crunch*, (fold|bend|lurch|jolt)* (forward*|in half), mekik*, one ~ (kapan|bukul|katlan)*, kollari* ~ (acil|acip|aciyor)*',
+        'arms ~ (fling|fly|flies|shoot|jerk)*, (fling|throw)* ~ arms, arms (go|come) (up|out), head ~ (drop|nod|bob)*, crunch*, bows, bowing, sit ups, curls forward, salaam*, selam ver*, caki gibi, (fold|bend|lurch|jolt)* (forward*|in half), mekik*, one ~ (kapan|bukul|katlan|egil|atil)*, kollari* ~ (acil|acip|aciyor)*',
       ),
     ],
     context: [
@@ -105,12 +106,12 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     level: 'emergency',
     signs: [
       compilePhrases(
-        'bulg*, swollen, swelling, raised, tense, tight, domed, puff*, (stick|push|pok)* (out*|up), sis, sis(ti|mis|kin|lik)*, kabar*, bombe*, gergin, disari*',
+        'bulg*, swollen, swell*, raised, risen, tense, tight, taut, dome*, mound, bump, lump, rounded, protrud*, convex, kubbe*, tumsek*, cikinti*, cikik, yuksel*, firla*, puff*, (stick|push|pok)* (out*|up), sis, sis(ti|mis|kin|lik)*, kabar*, bombe*, gergin, disari*',
       ),
     ],
     context: [
       compilePhrases(
-        'soft (spot|bit|part|patch|area), top of (his|her) head, tepesi, fontanel*, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
+        'soft (spot|bit|part|patch|area), top of @ head, tepesi, fontanel*, head ~ on top, (basinin|kafasinin) ustu, bingildak*, (tepe|bas|kafa)* yumusak (yer|kis|bolge)*',
       ),
     ],
   },
@@ -123,11 +124,11 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
         `stiff*, rigid, ${CANNOT} (bend|move), ${NOT} (bend|move), sert*, kaskati, (eg|buk|oynat)[ae]miyor, tutul*`,
       ),
       compilePhrasePair(
-        'cry, cries, crying, aglama*, agliyor, aglayis*',
-        'high pitched, shrill, piercing, weak, feeble, like a (cat|kitten), kedi gibi, tiz, ciliz, gucsuz, zayif, inler gibi',
+        'cry, cries, crying, aglama*, agliyor, aglayis*, miziklama*',
+        'high pitched, shrill, piercing, weak, feeble, thin, faint, mewing, ciyak*, incecik, like a (cat|kitten), kedi gibi, tiz, ciliz, gucsuz, zayif, inler gibi',
       ),
       compilePhrases(
-        '(face|mouth|eyelids) ~ droop*, cant (hold ~ up|walk|stand|sit) any ?more, sudden* ~ cant (walk|stand), (aniden|birden) ~ yuruyemiyor, (agzi|yuzu) ~ kaydi',
+        '(shrill|piercing|weird|strange) scream*, too (weak|tired) to cry, (aglamaya|aglayacak) ~ (gucu|hali|mecali|dermani|takati) (yok|kalmadi), tiz ~ ciglik*, (face|mouth|eyelids) ~ droop*, cant (hold ~ up|walk|stand|sit) any ?more, sudden* ~ cant (walk|stand), (aniden|birden) ~ yuruyemiyor, (agzi|yuzu) ~ kaydi',
       ),
     ],
   },
@@ -135,7 +136,7 @@ export const NEUROLOGY_RULES: RedFlagRule[] = [
     code: 'seriousIllness',
     level: 'emergency',
     signs: [
-      compilePhrases(`inconsolabl*, (cry|cried|scream)* ~ (non ?stop|straight|solid|without stopping), ${NOT} stop* (crying|screaming),
+      compilePhrases(`inconsolabl*, (cry|cried|scream)* ~ (non ?stop|straight|solid|constant*|continuous*|without (stopping|a break|a pause)), ${NOT} stop* (crying|screaming),
       nothing ~ (calms|settles|soothes|consoles), (durmadan|araliksiz|susmadan|kesintisiz) ~ (agl|ciglik|bagir)*, susmuyor, susmadi, susturami*`),
     ],
     context: [

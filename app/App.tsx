@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { NightSky } from '@/components/brand/NightSky';
 import { CrashNotice, ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { Deferred } from '@/components/shell/Deferred';
 import { DialogHost } from '@/components/shell/DialogHost';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { FONT_ASSETS } from '@/constants/fonts';
@@ -30,20 +31,24 @@ export function App({ services }: { services: PlatformServices }) {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <StatusBar style="light" />
-        <NightSky />
-        {status === 'failed' && <CrashNotice onRetry={() => setStatus('loading')} />}
-        {status === 'ready' && (
-          <QueryClientProvider client={queryClient}>
-            <ErrorBoundary>
-              <RootNavigator />
-            </ErrorBoundary>
-            <ToastHost />
-            <DialogHost />
-          </QueryClientProvider>
-        )}
-      </KeyboardProvider>
+      {/* Deferred, so that the database starts opening before the UI modules load. */}
+      <Deferred>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <NightSky />
+          {status === 'failed' ? (
+            <CrashNotice onRetry={() => setStatus('loading')} />
+          ) : (
+            <QueryClientProvider client={queryClient}>
+              <ErrorBoundary>
+                <RootNavigator isReady={status === 'ready'} />
+              </ErrorBoundary>
+            </QueryClientProvider>
+          )}
+          {status === 'ready' && <ToastHost />}
+          {status === 'ready' && <DialogHost />}
+        </KeyboardProvider>
+      </Deferred>
     </SafeAreaProvider>
   );
 }

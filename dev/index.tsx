@@ -1,4 +1,3 @@
-import '@/platform/polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';

@@ -3,10 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AccountEffects } from '@/components/shell/AccountEffects';
 import { Deferred } from '@/components/shell/Deferred';
+import { Screen } from '@/components/ui';
 import { TRANSITION_MS } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { useOptionalBaby } from '@/stores/babies';
+import { getSelectedBaby, useBabiesStore } from '@/stores/babies';
 import { useSessionStore } from '@/stores/session';
 import { useInviteLinks } from './inviteLinks';
 import { MainRoute } from './MainRoute';
@@ -32,9 +33,11 @@ function renderRoutes(scope: RouteDefinition['scope']) {
     ));
 }
 
-export function RootNavigator() {
-  const isSignedIn = useSessionStore((state) => state.account !== null);
-  const babyId = useOptionalBaby()?.id;
+/** It mounts with an empty screen while the database opens, so that both load in parallel. */
+export function RootNavigator({ isReady }: { isReady: boolean }) {
+  const isSignedIn = useSessionStore((state) => isReady && state.account !== null);
+  const babyId = useBabiesStore((state) => (isSignedIn ? getSelectedBaby(state)?.id : undefined));
+  const signedOutScreen = isReady ? SignInScreen : Screen;
   const animation = useReducedMotion() ? 'none' : 'fade';
   useInviteLinks(isSignedIn);
 
@@ -50,10 +53,10 @@ export function RootNavigator() {
         <Stack.Screen
           name="Main"
           navigationKey={String(isSignedIn)}
-          component={isSignedIn ? MainRoute : SignInScreen}
+          component={isSignedIn ? MainRoute : signedOutScreen}
         />
         {isSignedIn && renderRoutes('account')}
-        {isSignedIn && babyId !== undefined && (
+        {babyId !== undefined && (
           <Stack.Group navigationKey={babyId}>{renderRoutes('baby')}</Stack.Group>
         )}
       </Stack.Navigator>

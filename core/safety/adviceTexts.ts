@@ -7,8 +7,8 @@ export const ADVICE_TEXTS: Record<RedFlagCode, Localized> = {
     tr: 'Böyle nefes alan çocuk muayene edilmelidir. Dik tutun, yanından ayrılmayın. Nefeste zorlanma, durma ya da morarma hemen 112 demektir.',
   },
   choking: {
-    en: 'If your child cannot cough or cry, put 112 on speaker. Give 5 back blows, then 5 chest thrusts (abdominal thrusts over age 1), and repeat. Never sweep the mouth blindly.',
-    tr: 'Öksüremiyor ya da ağlayamıyorsa 112’yi hoparlöre alın. Sırtına 5 kez vurun, sonra 5 kez göğüs basısı (1 yaşından büyükse karın basısı) yapın ve tekrarlayın. Görmeden ağzına parmak sokmayın.',
+    en: 'If your child cannot cough or cry, put 112 on speaker. Give 5 back blows, then 5 chest thrusts (abdominal thrusts over age 1), and repeat. Do not reach for anything you cannot see. If your child goes limp, start CPR; 112 will guide you.',
+    tr: 'Öksüremiyor ya da ağlayamıyorsa 112’yi hoparlöre alın. Sırtına 5 kez vurun, sonra 5 kez göğüs basısı (1 yaşından büyükse karın basısı) yapın ve tekrarlayın. Görmeden ağzına parmak sokmayın. Bilinci kapanırsa kalp masajına başlayın; 112 yönlendirir.',
   },
   skinColor: {
     en: 'Blue, grey, mottled or very pale skin or lips needs emergency care, even if the colour has come back.',
@@ -35,8 +35,8 @@ export const ADVICE_TEXTS: Record<RedFlagCode, Localized> = {
     tr: '3 aydan küçük bebekte 38 °C ve üzeri ateş, bebek iyi görünse ya da yeni aşı olsa bile hemen muayene gerektirir. Doktora sormadan ilaç vermeyin.',
   },
   fever: {
-    en: 'A fever this high or this long needs a doctor at this age, so call now. Offer fluids and dress lightly. No cold baths, vinegar or cologne.',
-    tr: 'Bu yaşta bu kadar yüksek ya da uzun süren ateşi doktor görmeli; şimdi arayın. Sık sıvı verin, ince giydirin. Soğuk duş, sirke ya da kolonya uygulamayın.',
+    en: 'A fever this high or this long needs a doctor at this age, so call now. Offer milk feeds (water only from 6 months) and dress lightly. No cold baths, vinegar or cologne.',
+    tr: 'Bu yaşta bu kadar yüksek ya da uzun süren ateşi doktor görmeli; şimdi arayın. Sık emzirin ya da mama verin (su 6. aydan sonra), ince giydirin. Soğuk duş, sirke ya da kolonya uygulamayın.',
   },
   lowTemperature: {
     en: 'A low temperature can be a sign of infection. Warm your child against your skin until you leave.',

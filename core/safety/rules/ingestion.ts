@@ -7,16 +7,16 @@ const INGESTION = `swallow*, ate, eaten, (was|been) eating, drank, drunk, gulp*,
   yut*, ic(ti(?!m)|mis|erken|iver|ip)*, ye(di|mis|rken)*, yala*, cigne*, isir(di|mis)*, emmis, tadina bak*, agzin(a|da)*, yudum*, agzi ~ kokuyor, elinde ~ (buldum|yakaladim|gordum)`;
 const MISSING = `missing, (is|are|has|have|ones) gone, disappeared, vanished, lost, nowhere, no longer there, (isnt|not) there, unaccounted, ${CANNOT} find, empty,
   kayip, kayboldu, eksik, bulami*, bulamad*, (yerinde|ortada|biri|tanesi) yok, bosalmis, bosalt*, bos (buldum|bulduk|duruyor)`;
-const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, air ?tag, key ?fob, hearing aid, (the|toy|watch|remote|pencil) cell, magnet*, water bead*, orbeez, (gel|jelly) (ball|bead)*, jel (top|boncu)*, suda buyuyen, (round|little|small|flat) ~ silver (thing|disc)*, shiny (thing|disc)*, (parlak|gumus) ~ (sey|yuvarla[kg])*,
+const DANGEROUS_OBJECT = `batt?er(y|ies), button cell, coin cell, air ?tag, key ?fob, hearing aid, (the|toy|watch|remote|pencil) cell, magnet*, water bead*, orbeez, (gel|jelly) (ball|bead)*, jel (top|boncu)*, suda buyuyen, (balls|beads|cubes) ~ stick* together, birbirine yapisan ~ (top|bilye|boncu)*, (round|little|small|flat) ~ silver (thing|disc)*, shiny (thing|disc)*, (parlak|gumus) ~ (sey|yuvarla[kg])*,
   pil, pil(i|in|ler)*, miknatis*, manyetik*, su (boncu|maymun)*`;
-const POISON = `bleach, detergent, (laundry|washing|dishwasher|tide|washing up) (pod|capsule|tab|liquid|powder)*, cleaner, cleaning (product|spray|fluid|liquid|stuff)*, disinfectant, softener, toilet (block|gel|duck),
+const POISON = `bleach, detergent, (laundry|washing|dishwasher|tide|washing up) (pod|capsule|tab|liquid|powder|thing|sachet|pouch|gel)*, cleaner, cleaning (product|spray|fluid|liquid|stuff)*, disinfectant, softener, toilet (block|gel|duck),
   under the sink, lavabonun altin*, air freshener, diffuser, chemical*, poison, pesticide, (weed|ant|rat|bug) (killer|bait|spray), slug pellets, antifreeze, screen ?wash, caustic, acid, drain (unblocker|opener), polish, hair dye, fertili[sz]er, camphor, vicks, viks*, kostik*, asit*, sac boya*, gubre*, petrol, paraffin, kerosene, gasoline, diesel, turp(s|entine), naphthalene, insecticide, dettol, phenyl, acetone, ammonia, cologne, paint thinner, white spirit, lighter fluid, glue,
   (lamp|essential|eucalyptus|tea tree|baby|olbas) oil, nail (polish|varnish), perfume, saniti[sz]*, mouthwash, alcohol, vodka, whisk(y|ey), wine, beer, vape*, e liquid, nicotine, cigarette*, cannabis, (weed|thc|cbd) (gumm|brownie|cookie)*, marijuana, cocaine, methadone, esrar*, uyusturucu*, edibles?,
   moth ?ball*, (wild|garden) (mushroom|berr)*, (mushroom|berr)* ~ (bush|park|garden|lawn|hedge), toadstool, plant, descaler, pills?, tablets, blister pack, (vitamin|iron|melatonin) gummies,
   (my|grand*|nan*|dads|mums|moms|husbands|sleeping|pressure) ~ (tablet|medic*|meds|antidepress*|painkiller*), (bottle|packet|box) of (calpol|paracetamol|ibuprofen|medicine|syrup|tylenol), (calpol|medicine|syrup) bottle, empty ~ (syrup|medicine|calpol), (surub|ilac)* ~ (sise|kutu)* bos,
   camasir suyu*, domestos*, cif, porcoz*, deterjan*, tuz ruhu*, kirec (coz|sok)*, yag ?coz*, lavabo ac*, temizlik (malzeme|urun|su)*, temizleyici*, yumusatici*, parlatici*, cam ?sil*, silme suyu*, kimyasal*, oda (koku|parfum)*,
   zehir, zehri*, zehiri*, (bocek|fare|tarim|sinek|karinca) (ilac|yem|tablet|kovucu)*, tiner*, benzin*, mazot*, gaz ?yagi*, (kekik|nane|okaliptus|bebek|elma) yagi*, aseton*, oje*, kolonya*, parfum*, dezenfektan*, yapistirici*,
-  alkol*, raki*, izmarit*, sigara*, likit*, naftalin*, hap, hap(i|lar|tan)*, kapsul*, (bulasik|makine*) tablet*, ilac(im|lar)*, ilac (kutu|sise)*, (tansiyon|kalp|seker|uyku|depresyon|tiroid) ilac*, \\w+n[iu]n ilac*,
+  alkol*, raki*, izmarit*, sigara*, likit*, naftalin*, hap, hap(i|lar|tan)*, kapsul*, (bulasik|makine*) tablet*, ilac(im|lar)*, ilac (kutu|sise)*, (tansiyon|kalp|seker|uyku|depresyon|tiroid) ilac*, (tansiyon|kalp|tiroid) (kutu|hap)*, \\w+n[iu]n ilac*,
   (suru[pb]*|sise*|calpol*) ~ (hepsini|tamamini|yarisini), yarim sise, (yabani|bahcede*|parkta*) ~ (mantar|meyve|tohum)*, (cicegin|bitkinin|saksi*) ~ yapra*`;
 const MEDICINE =
   'dose*, medicine, paracetamol, calpol, ibuprofen, tylenol, nurofen, antibiotic*, doz*, ilac*, suru(p|b)*, parasetamol*, calpol*, dolven*, fitil*';
@@ -120,7 +120,7 @@ export const INGESTION_RULES: RedFlagRule[] = [
       compilePhrasePair(
         MEDICINE,
         `too much, double*, twice by, both gave, wrong, adult, by (mistake|accident), accidentally, times the, \\d+ x the, instead of \\d+,
-        yanlis*, (iki|2|uc|on) kat*, fazla (ver|icir|kac)*, cift, yerine \\d+, ikimiz de, yetiskin`,
+        yanlis*, (iki|2|uc|on) kat*, fazla (ver|icir|kac)*, cift, yerine (\\d+|iki|uc|dort|tam), ikimiz de, yetiskin`,
       ),
     ],
   },

@@ -16,7 +16,7 @@ export const JERKING = `jerk*, twitch*, shak(e|es|ing), shook, spasm*, stiffen*,
 export const FEVER_WORDS = 'fever*, temp, temperature, ates*';
 
 export const FEVER = compilePhrases(`
-  fever*, febrile, (high|a|raised|slight) (temp|temperature), (temp|temperature) ~ (high|up|rising|spiked), burning (up|hot), (is|hes|shes) (boiling|burning|roasting|on fire),
+  fever*, febrile, (of|high) temps, (high|a|raised|slight) (temp|temperature), (temp|temperature) ~ (high|up|rising|spiked), burning (up|hot), (is|hes|shes) (boiling|burning|roasting|on fire),
   (feels|felt|feeling|hes|shes|he is|she is|baby is|head is|forehead is|body is|skin is) (very |really |so |quite |too |super )?hot, (feels|felt) (very|really|so|unusually|too) warm,
   (hot|warm) to ~ touch, hot all (over|night|day), hot and (sleepy|floppy|flushed|miserable), like a (radiator|furnace), ates, ates(i|li|le|in|ten)*,
   (alev|cayir|vucudu|alni|her yeri|teni|oglum|kizim|bebegim|cocuk) ~ (yaniyor|cok sicak|sicacik|simsicak), (vucudu|alni) sicak, (soba|firin|kor) gibi`);

@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./app', import.meta.url)) } },
   test: {
     include: ['{core,server,test}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

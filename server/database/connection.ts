@@ -8,6 +8,7 @@ import pg from 'pg';
 /** The database or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
+// This path must also resolve from server/dist.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const MIGRATION_LOCK_ID = 1;
 

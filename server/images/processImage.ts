@@ -39,7 +39,8 @@ function readExifTime(exif: Buffer | undefined): string | undefined {
 
 /** sharp's binaries have no HEVC decoder, and the WebAssembly one would block the event loop. */
 async function decodeHeic(bytes: Buffer): Promise<ImageSize & { data: Uint8ClampedArray }> {
-  const worker = new Worker(new URL('./heicWorker.js', import.meta.url), {
+  // This path must also resolve from server/dist.
+  const worker = new Worker(new URL('../images/heicWorker.js', import.meta.url), {
     workerData: { bytes, maxPixelCount: MAX_UPLOAD_PIXELS },
     execArgv: [],
   });

@@ -1,13 +1,17 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs the release entry in a child process. Rejects with its stderr if it exits during startup. */
+export function buildReleaseServer() {
+  execSync('npm run -s build:server', { cwd: ROOT_DIRECTORY });
+}
+
+/** Runs the built release entry in a child process. Rejects with its stderr if it exits during startup. */
 export async function startReleaseServer(environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
     cwd: ROOT_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment, LOG_LEVEL: 'info' },
   });

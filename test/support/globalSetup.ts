@@ -1,0 +1,1 @@
+export { buildReleaseServer as setup } from './releaseServer';

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
-import { callRoute, createResources, createSampleInput, setUpRouteTable } from './routeTable';
+import { setUpTestServer } from '../support/serverFixture';
+import { callRoute, createResources, createRouteCollector, createSampleInput } from './routeTable';
 
-const { server, routes } = await setUpRouteTable();
-const resources = await createResources(server);
+const { routes, extendApp } = createRouteCollector();
+const server = await setUpTestServer({ extendApp });
+const resources = await createResources(server, await server.createFamily());
 const { owner, carer: removedCarer, baby } = resources;
 const stranger = await server.createUser();
 const deletedUser = await server.createUser();

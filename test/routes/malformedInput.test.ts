@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { callRoute, createResources, createSampleInput, setUpRouteTable } from './routeTable';
+import { setUpTestServer } from '../support/serverFixture';
+import { callRoute, createResources, createRouteCollector, createSampleInput } from './routeTable';
 
-const { server, routes } = await setUpRouteTable();
+const { routes, extendApp } = createRouteCollector();
+const server = await setUpTestServer({ extendApp });
 
 const ODD_VALUES = [
   ...['', '\0', 'a\0b', '👶🏽', '\ud800', '../..', "'; --", 'x'.repeat(5000)],
@@ -33,7 +35,7 @@ function* mutateInput(route, input) {
 }
 
 it.each(routes)('$name answers odd input without a server error', async (route) => {
-  const resources = await createResources(server);
+  const resources = await createResources(server, await server.createFamily());
   const failures = [];
   for (const input of mutateInput(route, createSampleInput(route, resources))) {
     // Limits would otherwise answer before the handler sees the input.

@@ -1,6 +1,5 @@
 import { getSuccessBody } from '../support/apiClient';
 import { createJpeg, createUploadForm, uploadPhoto } from '../support/images';
-import { setUpTestServer } from '../support/serverFixture';
 import {
   GROUP_ID,
   LISTING_DETAILS,
@@ -10,16 +9,17 @@ import {
 } from '../support/social';
 import { createEventChange } from '../support/syncRequests';
 
-const MULTIPART_ROUTES = ['POST /photos', 'PUT /listings/:id/photo'];
+const MULTIPART_ROUTES = ['POST /photos', 'POST /listings/:id/photo'];
 const JPEG = await createJpeg();
 
-/** Starts a server and lists its HTTP routes from the router, so that none can be missed. */
-export async function setUpRouteTable() {
+/** Collects the HTTP routes from the router, so that none can be missed. */
+export function createRouteCollector() {
   const routes = [];
-  const server = await setUpTestServer({
+  return {
+    routes,
     extendApp(app) {
       app.addHook('onRoute', ({ method, url, schema = {}, config }) => {
-        if (method === 'HEAD' || url === '/ws') return;
+        if (['HEAD', 'OPTIONS'].includes(method) || url === '/ws') return;
         routes.push({
           name: `${method} ${url}`,
           method,
@@ -29,13 +29,11 @@ export async function setUpRouteTable() {
         });
       });
     },
-  });
-  return { server, routes };
+  };
 }
 
-/** Creates a family with one resource of each kind that a URL can name. */
-export async function createResources(server) {
-  const { owner, carer, baby } = await server.createFamily();
+/** Gives a family one resource of each kind that a URL can name. */
+export async function createResources(server, { owner, carer, baby }) {
   const listing = await postListing(carer);
   const idsByCollection = {
     babies: baby.id,

@@ -4,7 +4,7 @@ import { getLaunchOptions } from './test/support/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   reporter: 'list',
-  workers: 2,
+  workers: '75%',
   timeout: 240_000,
   expect: { timeout: 20_000 },
   use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000 },

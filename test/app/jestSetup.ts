@@ -30,3 +30,4 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   getCalendars: () => [{ timeZone: 'Europe/Istanbul' }],
 }));
+jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeExpoAudio'));

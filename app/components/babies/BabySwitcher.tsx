@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, OptionList, Sheet, Text } from '@/components/ui';
 import { selectBaby } from '@/data/babies/babyCache';
 import { useToday } from '@/hooks/useClock';
@@ -11,7 +11,11 @@ import { useAccount } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
 import { BabyAvatar } from './BabyAvatar';
 
+/** On a narrower screen, the name and the offline badge need the space. */
+const MIN_WIDTH_FOR_AVATAR = 350;
+
 export function BabySwitcher() {
+  const { width } = useWindowDimensions();
   const { t } = useTranslation('babies');
   const navigation = useNavigation();
   const account = useAccount();
@@ -33,7 +37,7 @@ export function BabySwitcher() {
         onPress={() => setIsOpen(true)}
         className="flex-1 flex-row items-center gap-3 active:opacity-70"
       >
-        <BabyAvatar name={baby.name} />
+        {width >= MIN_WIDTH_FOR_AVATAR && <BabyAvatar name={baby.name} />}
         <View className="shrink">
           <View className="flex-row items-center gap-1">
             <Text variant="headline" numberOfLines={1} className="shrink">

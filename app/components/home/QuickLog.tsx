@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useQuickLog } from '@/hooks/care/useQuickLog';
 import { formatTimeAgo } from '@/locales/format';
+import { useAccount } from '@/stores/session';
 import { DiaperStrip } from './DiaperStrip';
 import { FeedStrip } from './FeedStrip';
 import { FeedTile } from './FeedTile';
@@ -14,12 +15,17 @@ import { SleepTile } from './SleepTile';
 export function QuickLog({ status }: { status: CareStatus }) {
   const { t } = useTranslation('care');
   const { runAction } = useQuickLog();
-  const [loggedDiaperId, setLoggedDiaperId] = useState<string>();
+  const { userId } = useAccount();
+  const [diaperTappedAtMs, setDiaperTappedAtMs] = useState(Infinity);
   const { lastSleep, lastDiaper } = status;
   const runningFeed = getRunningFeed(status);
 
-  async function logDiaper() {
-    setLoggedDiaperId((await runAction({ type: 'logDiaper', diaper: 'wet' }))?.id);
+  const isTappedDiaper =
+    lastDiaper?.authorId === userId && Date.parse(lastDiaper.startAt) >= diaperTappedAtMs;
+
+  function logDiaper() {
+    setDiaperTappedAtMs(Date.now());
+    void runAction({ type: 'logDiaper', diaper: 'wet' });
   }
 
   return (
@@ -38,7 +44,7 @@ export function QuickLog({ status }: { status: CareStatus }) {
         />
       </View>
       {runningFeed && <FeedStrip feed={runningFeed} />}
-      {lastDiaper && lastDiaper.id === loggedDiaperId && <DiaperStrip event={lastDiaper} />}
+      {isTappedDiaper && <DiaperStrip event={lastDiaper} />}
     </>
   );
 }

@@ -43,6 +43,7 @@ export function MessageList<Item extends { id: string; isOwn: boolean }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       maintainVisibleContentPosition={{
         autoscrollToBottomThreshold: 0.2,
         startRenderingFromBottom: startsAtEnd,

@@ -31,7 +31,7 @@ export function Chip({ label, onPress, icon, role = 'button', isSelected = false
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border px-3.5 active:opacity-70 ${isSelected ? 'border-white bg-white' : 'border-outline'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border px-3 active:opacity-70 ${isSelected ? 'border-white bg-white' : 'border-outline'}`}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? COLORS.purple : COLORS.white} />}
       <Text variant="captionStrong" tone={isSelected ? 'purple' : 'default'} className="shrink">

@@ -10,7 +10,7 @@ const VARIANT_CLASSES = {
   heading: 'font-strong text-lg',
   headline: 'font-strong text-[22px] leading-7',
   display: 'font-strong text-3xl',
-  screenTitle: 'font-regular text-lg tracking-[1.5px]',
+  screenTitle: 'font-regular text-[18px] leading-[22px] tracking-[1.5px]',
   mono: 'font-mono text-base',
   monoLarge: 'font-mono text-[28px] leading-9',
   monoHero: 'font-mono text-[44px] leading-[54px]',

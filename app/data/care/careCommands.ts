@@ -8,6 +8,10 @@ import { createTaskQueue } from '../taskQueue';
 
 const enqueueCommand = createTaskQueue();
 
+export function waitForCareCommands(): Promise<void> {
+  return enqueueCommand(async () => undefined);
+}
+
 function markTappedEnd(event: CareEventDraft): CareEventDraft {
   return event.endAt ? { ...event, isEndedByTap: true } : event;
 }

@@ -1,10 +1,9 @@
 import { getFeedAction, getSleepAction, toWatchStatus, type WatchAction } from '@aydede/core/watch';
+import { TIMER_NOTIFICATION_PREFIX } from '@/constants/notifications';
 import { formatTime } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 import type { BabyState, CompanionState } from './companionState';
 import { formatRecentCare, formatTimerTitle, listRunningEvents } from './statusText';
-
-export const TIMER_NOTIFICATION_PREFIX = 'timer:';
 
 export interface TimerNotification {
   id: string;

@@ -3,9 +3,9 @@ import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import {
   createTimerNotifications,
-  TIMER_NOTIFICATION_PREFIX,
   type TimerNotification,
 } from '@/data/companion/timerNotifications';
+import { TIMER_NOTIFICATION_PREFIX } from '@/constants/notifications';
 import { createId } from '@/data/ids';
 import { i18n } from '@/locales/i18n';
 import type { BatchHandler, Companion } from './types';

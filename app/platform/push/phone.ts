@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { TIMER_NOTIFICATION_PREFIX } from '@/constants/notifications';
 import { i18n } from '@/locales/i18n';
 import type {
   DeviceNotification,
@@ -9,7 +10,6 @@ import type {
 } from './types';
 
 const CHANNEL_ID = 'reminders';
-const TIMER_ID_PREFIX = 'timer:';
 
 function toPermission({
   status,
@@ -88,7 +88,7 @@ export function createPushServices(): PushServices {
   // Without a handler, a notification that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
-      const shouldAlert = !request.identifier.startsWith(TIMER_ID_PREFIX);
+      const shouldAlert = !request.identifier.startsWith(TIMER_NOTIFICATION_PREFIX);
       return {
         shouldShowBanner: shouldAlert,
         shouldPlaySound: shouldAlert,

@@ -1,5 +1,5 @@
 import { getLocalDate } from '@aydede/core/time';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const { photos } = useDiaryPhotos(baby.id);
   const [index, setIndex] = usePhotoIndex(photos, route.params.photoId);
   const photo = photos[index];
+  const orderKey = useMemo(() => photos.map(({ id }) => id).join(), [photos]);
 
   useEffect(() => {
     if (photos.length === 0) navigation.popTo('Photos');
@@ -43,7 +44,8 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           </Text>
         </View>
       </View>
-      <PhotoGallery photos={photos} index={index} onIndexChange={setIndex} />
+      {/* A new order remounts the gallery, which would otherwise report its old index. */}
+      <PhotoGallery key={orderKey} photos={photos} index={index} onIndexChange={setIndex} />
       <ScrollView
         className="max-h-28 min-h-12 shrink-0 grow-0"
         contentContainerClassName="px-4 py-3"

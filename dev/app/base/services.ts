@@ -15,6 +15,13 @@ const SETTINGS_MESSAGE = {
   tr: 'Bunu tarayıcının site ayarlarından değiştirin.',
 };
 
+async function openDatabase(name: string) {
+  const database = await openDatabaseAsync(name);
+  // WAL, as on the phone. The browser's file system supports it only with an exclusive lock.
+  await database.execAsync('pragma locking_mode = exclusive; pragma journal_mode = wal;');
+  return database;
+}
+
 function createBrowserServices(): BaseServices {
   return {
     // Browser tests store the address of their own server.
@@ -24,7 +31,7 @@ function createBrowserServices(): BaseServices {
       setItemAsync: async (key, value) => localStorage.setItem(key, value),
       deleteItemAsync: async (key) => localStorage.removeItem(key),
     },
-    databases: { openDatabase: openDatabaseAsync, deleteDatabase: deleteDatabaseAsync },
+    databases: { openDatabase, deleteDatabase: deleteDatabaseAsync },
     DateTimeInput: BrowserDateTimeInput,
     async shareText(message) {
       await navigator.clipboard.writeText(message);

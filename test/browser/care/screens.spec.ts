@@ -45,6 +45,7 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
     await getText(page, care.emptyDay).waitFor();
     await auditScreen(page, 'home-empty');
     await tapTab(page, common.tabs.More);
+    await auditScreen(page, 'more');
     await tapButton(page, new RegExp(`^${sharing.title},`));
     await tapButton(page, sharing.invite.create);
     await page.getByTestId('invite-code').waitFor();
@@ -61,7 +62,14 @@ for (const { language, width, strings } of SCREEN_VARIANTS) {
       language,
       width,
     });
-    await getTimelineRows(page).first().waitFor();
+    // Recent breast feeds are on the last page of the first sync.
+    await tapButton(page, care.openHistory);
+    await tapButton(page, common.previousDay);
+    await getTimelineRows(page)
+      .filter({ hasText: `${care.types.breast},` })
+      .first()
+      .waitFor();
+    await tapButton(page, common.back);
     await auditScreen(page, 'home');
     await page.context().setOffline(true);
     await page.getByTestId('quick-diaper').click();

@@ -18,7 +18,7 @@ interface ValueRowProps {
 /** A label on the left and a value on the right. */
 export function ValueRow({ label, value, onPress, icon = 'chevron-down', error }: ValueRowProps) {
   const labelText = (
-    <Text variant="strong" className="max-w-[60%] shrink-0">
+    <Text variant="strong" className="max-w-[50%] shrink-0">
       {label}
     </Text>
   );

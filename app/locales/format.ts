@@ -1,3 +1,4 @@
+import { formatDecimal, formatHoursAndMinutes } from '@aydede/core/text';
 import {
   countDaysBetween,
   DAY_MS,
@@ -56,15 +57,11 @@ export function formatDateTime(instant: string, timeZone: string): string {
 
 /** Uses no grouping separator, so the result can also prefill an input. */
 export function formatNumber(value: number, maxFractionDigits = 1): string {
-  const text = String(Number(value.toFixed(maxFractionDigits)));
-  return getLanguage() === 'tr' ? text.replace('.', ',') : text;
+  return formatDecimal(value, getLanguage(), maxFractionDigits);
 }
 
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.floor(Math.max(0, durationMs) / MINUTE_MS);
-  const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
-  if (values.hours === 0) return i18n.t('duration.minutes', values);
-  return i18n.t(values.minutes === 0 ? 'duration.hours' : 'duration.hoursMinutes', values);
+  return formatHoursAndMinutes(Math.max(0, durationMs), getLanguage());
 }
 
 /** Formats a running timer as `H:MM:SS`. */

@@ -1,3 +1,4 @@
+import { formatDecimal } from '../text';
 import { analyzeFeeding, type FeedingAnalysis } from '../feeding';
 import { DAY_MS } from '../time';
 import { formatWithUsual, getChangeSignal } from './comparison';
@@ -8,7 +9,7 @@ import {
   type DatePeriod,
   type LogContext,
 } from './context';
-import { formatDayAndTime, formatDecimal } from './format';
+import { formatDayAndTime } from './format';
 import type { LogFact } from './types';
 
 const MIN_FEED_COUNT_CHANGE = 1.5;

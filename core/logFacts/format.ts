@@ -3,23 +3,8 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
 import { parseISO } from 'date-fns/parseISO';
 import type { Language } from '../text';
-import { countDaysBetween, getLocalDate, getLocalTime, MINUTE_MS } from '../time';
+import { countDaysBetween, getLocalDate, getLocalTime } from '../time';
 import type { LogContext } from './context';
-
-const DURATION_UNITS = { en: { hour: 'h', minute: 'min' }, tr: { hour: 'sa', minute: 'dk' } };
-
-export function formatDecimal(value: number, language: Language, maxFractionDigits = 1): string {
-  const text = String(Number(value.toFixed(maxFractionDigits)));
-  return language === 'tr' ? text.replace('.', ',') : text;
-}
-
-export function formatHoursAndMinutes(durationMs: number, language: Language): string {
-  const totalMinutes = Math.floor(durationMs / MINUTE_MS);
-  const hours = `${Math.floor(totalMinutes / 60)} ${DURATION_UNITS[language].hour}`;
-  const minutes = `${totalMinutes % 60} ${DURATION_UNITS[language].minute}`;
-  if (totalMinutes < 60) return minutes;
-  return totalMinutes % 60 === 0 ? hours : `${hours} ${minutes}`;
-}
 
 export function formatCalendarDate(date: string, language: Language): string {
   return format(parseISO(date), 'd MMMM yyyy', { locale: language === 'tr' ? tr : enGB });

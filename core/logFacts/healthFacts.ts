@@ -4,11 +4,11 @@ import { listActiveMedications } from '../medications';
 import { listMilestones } from '../milestones';
 import { FEVER_CELSIUS } from '../safety';
 import { listTeeth } from '../teeth';
-import type { Localized } from '../text';
+import { formatDecimal, type Localized } from '../text';
 import { addDaysToDate, DAY_MS } from '../time';
 import { getVaccineSchedule, type ScheduledVaccine } from '../vaccines';
 import type { LogContext } from './context';
-import { formatDayAndTime, formatDecimal, formatRelativeDay } from './format';
+import { formatDayAndTime, formatRelativeDay } from './format';
 import type { LogFact } from './types';
 
 const MAX_LISTED_NAME_COUNT = 3;

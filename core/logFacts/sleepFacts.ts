@@ -1,3 +1,4 @@
+import { formatDecimal, formatHoursAndMinutes } from '../text';
 import {
   analyzeSleep,
   getTotalSleepRange,
@@ -17,7 +18,6 @@ import {
   RECENT_DAY_COUNT,
   type LogContext,
 } from './context';
-import { formatDecimal, formatHoursAndMinutes } from './format';
 import type { LogFact } from './types';
 
 const EVENING_COUNT = 5;

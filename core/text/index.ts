@@ -1,3 +1,4 @@
 export * from './decimal';
+export * from './format';
 export * from './language';
 export * from './normalize';

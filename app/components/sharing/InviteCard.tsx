@@ -1,7 +1,7 @@
 import { INVITE_TTL_HOURS, inviteFormSchema, type Invite } from '@aydede/core/babies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Field, SubmitButton, Text, TextField } from '@/components/ui';
+import { Button, Card, Field, SubmitButton, Text } from '@/components/ui';
 import { updateUser } from '@/data/auth/session';
 import { createInvite } from '@/data/babies/babyRequests';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -10,6 +10,7 @@ import { getServices } from '@/platform/services';
 import { useBaby } from '@/stores/babies';
 import { useAccount, useUser } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
+import { DisplayNameField } from './DisplayNameField';
 
 export function InviteCard() {
   const { t } = useTranslation('sharing');
@@ -55,14 +56,7 @@ export function InviteCard() {
         <>
           <Text tone="muted">{t('invite.explanation')}</Text>
           <Field form={form} name="displayName">
-            {(field) => (
-              <TextField
-                {...field}
-                label={t('yourName')}
-                placeholder={t('yourNameHint')}
-                autoComplete="given-name"
-              />
-            )}
+            {(field) => <DisplayNameField {...field} />}
           </Field>
           <SubmitButton form={form} label={t('invite.create')} onSubmit={requestInvite} />
         </>

@@ -36,11 +36,6 @@ export const common = {
   months_other: '{{count}} months',
   years_one: '{{count}} year',
   years_other: '{{count}} years',
-  duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
-  },
   tabs: { Home: 'Home', Trends: 'Trends', Guide: 'Guide', Health: 'Health', More: 'More' },
   discard: {
     title: 'Leave without saving?',

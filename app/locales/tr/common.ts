@@ -38,11 +38,6 @@ export const common: typeof english = {
   months_other: '{{count}} ay',
   years_one: '{{count}} yaş',
   years_other: '{{count}} yaş',
-  duration: {
-    minutes: '{{minutes}} dk',
-    hours: '{{hours}} sa',
-    hoursMinutes: '{{hours}} sa {{minutes}} dk',
-  },
   tabs: {
     Home: 'Ana sayfa',
     Trends: 'Grafikler',

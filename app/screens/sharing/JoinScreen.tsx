@@ -1,6 +1,7 @@
 import { joinFormSchema } from '@aydede/core/babies';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisplayNameField } from '@/components/sharing/DisplayNameField';
 import { Field, Screen, StepCard, SubmitButton, TextField } from '@/components/ui';
 import { updateUser } from '@/data/auth/session';
 import { redeemInvite } from '@/data/babies/babyRequests';
@@ -41,14 +42,7 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
           )}
         </Field>
         <Field form={form} name="displayName">
-          {(field) => (
-            <TextField
-              {...field}
-              label={t('yourName')}
-              placeholder={t('yourNameHint')}
-              autoComplete="given-name"
-            />
-          )}
+          {(field) => <DisplayNameField {...field} />}
         </Field>
         <SubmitButton form={form} label={t('join.submit')} onSubmit={joinBaby} />
       </StepCard>

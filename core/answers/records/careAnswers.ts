@@ -2,8 +2,6 @@ import {
   analyzeFeedingPeriod,
   describeSleepRange,
   formatDayAndTime,
-  formatDecimal,
-  formatHoursAndMinutes,
   getPrecedingPeriod,
   type DatePeriod,
   type LogContext,
@@ -11,7 +9,7 @@ import {
 import { isFeed } from '../../records';
 import { analyzeSleep, listSleepIntervals, predictNextSleep } from '../../sleep';
 import { getMean, getSum } from '../../statistics';
-import type { Localized } from '../../text';
+import { formatDecimal, formatHoursAndMinutes, type Localized } from '../../text';
 import { getLocalTime, toInstant } from '../../time';
 
 export type PeriodName = 'today' | 'yesterday' | 'week';

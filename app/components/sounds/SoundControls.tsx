@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@aydede/core/time';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { ClockText } from '@/components/care/ClockText';
 import { Card, ChipGroup, Icon, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { setSoundTimer, setSoundVolume } from '@/data/sounds/soundPlayer';
-import { formatTimer } from '@/locales/format';
+import { formatDuration, formatTimer } from '@/locales/format';
 import { useSoundsStore } from '@/stores/sounds';
 
 const TIMER_MINUTES = [15, 30, 60, 0];
@@ -38,12 +39,12 @@ function VolumeSlider() {
 }
 
 export function SoundControls() {
-  const { t } = useTranslation(['sounds', 'common']);
+  const { t } = useTranslation('sounds');
   const timerMinutes = useSoundsStore((state) => state.timerMinutes);
   const stopAtMs = useSoundsStore((state) => (state.isPaused ? null : state.stopAtMs));
   const options = TIMER_MINUTES.map((minutes) => ({
     value: minutes,
-    label: minutes === 0 ? t('noTimer') : t('common:duration.minutes', { minutes }),
+    label: minutes === 0 ? t('noTimer') : formatDuration(minutes * MINUTE_MS),
   }));
   return (
     <Card className="gap-2">

@@ -30,7 +30,7 @@ function GalleryImage({ photo, bounds }: { photo: DiaryPhoto; bounds: ImageSize 
 interface PhotoGalleryProps {
   photos: DiaryPhoto[];
   index: number;
-  /** Must keep its identity: the gallery holds on to the first callback that it receives. */
+  /** The gallery keeps the first callback that it receives, so remount it when the order changes. */
   onIndexChange(index: number): void;
 }
 

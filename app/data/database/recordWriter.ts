@@ -26,7 +26,7 @@ export class RecordWriter {
     return this.writeChanges(babyId, [{ kind, record }]);
   }
 
-  /** Saves all of `changes` or none. Pass at most about 500 per call to keep the UI responsive. */
+  /** Saves all of `changes` or none. Pass at most about 1,500 to keep the UI responsive. */
   saveChanges(babyId: string, changes: readonly DraftChange[]): Promise<void> {
     return this.writeChanges(babyId, changes);
   }

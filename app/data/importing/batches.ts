@@ -1,4 +1,4 @@
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1500;
 
 export type ProgressListener = (fraction: number) => void;
 

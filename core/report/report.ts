@@ -1,8 +1,9 @@
 import type { BabyProfile } from '../babies';
+import { sortBySeverity } from '../emergency';
 import { analyzeFeeding } from '../feeding';
 import { GROWTH_INDICATORS, listGrowthPoints } from '../growth';
 import { listMilestones } from '../milestones';
-import { ALLERGY_SEVERITIES, isFeed, type Allergy, type RecordOf } from '../records';
+import { isFeed, type RecordOf } from '../records';
 import { analyzeSleep } from '../sleep';
 import type { Language } from '../text';
 import { countDaysBetween, getLocalDate } from '../time';
@@ -41,11 +42,6 @@ interface ReportInput {
 
 function sortNewestFirst<Item extends { date: string }>(items: Item[]): Item[] {
   return items.sort((first, second) => countDaysBetween(first.date, second.date));
-}
-
-function sortBySeverity(allergies: readonly Allergy[]): Allergy[] {
-  const getRank = ({ severity }: Allergy) => ALLERGY_SEVERITIES.indexOf(severity);
-  return [...allergies].sort((first, second) => getRank(second) - getRank(first));
 }
 
 function summarizeVaccines(input: VaccineScheduleInput) {

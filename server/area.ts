@@ -22,6 +22,13 @@ export interface ServerArea {
   cleanUpAfterDeletion?(context: ServerContext): Promise<void>;
 }
 
+/** Logs failures instead of throwing, because the deletion itself has already committed. */
 export async function runDeletionCleanup(context: ServerContext): Promise<void> {
-  for (const area of context.areas) await area.cleanUpAfterDeletion?.(context);
+  for (const area of context.areas) {
+    try {
+      await area.cleanUpAfterDeletion?.(context);
+    } catch (error) {
+      context.logger.error({ err: error }, 'cleanup after deletion failed');
+    }
+  }
 }

@@ -21,8 +21,5 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     members.map((member) => member.userId).filter((memberId) => memberId !== userId),
     { type: 'babies.changed' },
   );
-  // The deletion has committed, so a cleanup failure must not be reported as a failed deletion.
-  await runDeletionCleanup(context).catch((error: unknown) =>
-    context.logger.error({ err: error }, 'cleanup after account deletion failed'),
-  );
+  await runDeletionCleanup(context);
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@aydede/core/time';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { setUpTestServer } from '../../../test/support/serverFixture';
 
 const server = await setUpTestServer();
@@ -40,6 +40,13 @@ it('keeps the profile editable after the sixth birthday', async () => {
 it('does not let a carer delete the baby', async () => {
   const { carer, baby } = await server.createFamily();
   expect((await carer.api.delete(`/babies/${baby.id}`)).body.code).toBe('not_owner');
+});
+
+it('reports a deletion as done when the file cleanup fails', async () => {
+  const { owner, baby } = await server.createFamily();
+  const area = server.context.areas.find(({ cleanUpAfterDeletion }) => cleanUpAfterDeletion);
+  vi.spyOn(area, 'cleanUpAfterDeletion').mockRejectedValueOnce(new Error('EIO'));
+  expect((await owner.api.delete(`/babies/${baby.id}`)).status).toBe(204);
 });
 
 it('removes a deleted baby for the carer too', async () => {

@@ -1,11 +1,12 @@
 import { formatDecimal, formatHoursAndMinutes } from '../text';
 import {
-  analyzeSleep,
+  analyzeSleepIntervals,
   getTotalSleepRange,
   getWakeWindowRange,
   listSleepIntervals,
   mergeInterruptedSleeps,
   type SleepAnalysis,
+  type SleepInterval,
 } from '../sleep';
 import { getMean } from '../statistics';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
@@ -16,6 +17,7 @@ import {
   MIN_RECENT_DAY_COUNT,
   MIN_USUAL_DAY_COUNT,
   RECENT_DAY_COUNT,
+  type DatePeriod,
   type LogContext,
 } from './context';
 import type { LogFact } from './types';
@@ -100,8 +102,8 @@ function getWakeWindowFact(
   };
 }
 
-function getNapFact({ records, timeZone, nowMs, language }: LogContext): LogFact | null {
-  const naps = listSleepIntervals(records.careEvent, timeZone, nowMs).filter(
+function getNapFact(sleeps: SleepInterval[], { nowMs, language }: LogContext): LogFact | null {
+  const naps = sleeps.filter(
     ({ isNight, isRunning, startMs }) =>
       !isNight && !isRunning && nowMs - startMs <= RECENT_DAY_COUNT * DAY_MS,
   );
@@ -128,20 +130,16 @@ function getBedtimeFact({ bedtime }: SleepAnalysis, { language }: LogContext): L
 export function listSleepFacts(context: LogContext): LogFact[] {
   const { records, timeZone, nowMs, today } = context;
   const { recent, usual } = getComparisonPeriods(today);
-  const periods = {
-    recent: analyzeSleep(records.careEvent, { timeZone, nowMs, ...recent }),
-    usual: analyzeSleep(records.careEvent, { timeZone, nowMs, ...usual }),
-  };
-  const evenings = analyzeSleep(records.careEvent, {
-    timeZone,
-    nowMs,
-    ...getPrecedingPeriod(today, EVENING_COUNT),
-  });
+  const sleeps = listSleepIntervals(records.careEvent, timeZone, nowMs);
+  const analyzePeriod = (period: DatePeriod) =>
+    analyzeSleepIntervals(sleeps, { timeZone, nowMs, ...period });
+  const periods = { recent: analyzePeriod(recent), usual: analyzePeriod(usual) };
+  const evenings = analyzePeriod(getPrecedingPeriod(today, EVENING_COUNT));
   return [
     getTotalSleepFact(periods, context),
     getNightWakingFact(periods, context),
     getWakeWindowFact(evenings, context),
-    getNapFact(context),
+    getNapFact(sleeps, context),
     getBedtimeFact(evenings, context),
   ].filter((fact) => fact !== null);
 }

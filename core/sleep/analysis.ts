@@ -1,11 +1,19 @@
 import { getMean } from '../statistics';
-import { addDaysToDate, getLocalDate, listDates, type Interval } from '../time';
+import {
+  addDaysToDate,
+  getDateRangeInterval,
+  getLocalDate,
+  listDates,
+  type Interval,
+} from '../time';
 import { getBedtime, getNightDate, listNights, type Bedtime, type Night } from './nights';
 import { listSleepDays, type SleepDay } from './sleepDays';
 import { listSleepIntervals, type SleepEntry, type SleepInterval } from './sleepLog';
 import { listWakeWindows, mergeInterruptedSleeps, type WakeWindow } from './wakeWindows';
 
 export const SLEEP_ANALYSIS_DAY_COUNT = 14;
+/** A period's first and last nights and wake windows depend on sleeps this far outside it. */
+const MARGIN_DAY_COUNT = 2;
 
 export interface SleepAnalysisOptions {
   timeZone: string;
@@ -46,12 +54,9 @@ function countNapsByDay(sleeps: SleepInterval[], days: SleepDay[], timeZone: str
   return days.map((day) => napDates.filter((date) => date === day.date).length);
 }
 
-/**
- * Analyzes the sleeps among `events`; other types are ignored. Include the day before `firstDate`
- * in `events`, so that the first day can count as complete.
- */
-export function analyzeSleep(
-  events: readonly SleepEntry[],
+/** Like `analyzeSleep`, for a caller that analyzes several periods of the same `allSleeps`. */
+export function analyzeSleepIntervals(
+  allSleeps: readonly SleepInterval[],
   {
     timeZone,
     nowMs,
@@ -63,11 +68,19 @@ export function analyzeSleep(
   const listPeriodNights = (intervals: SleepInterval[]) =>
     listNights(intervals, timeZone).filter(({ date }) => isInPeriod(date));
 
-  const sleeps = listSleepIntervals(events, timeZone, nowMs);
+  const range = getDateRangeInterval(
+    addDaysToDate(firstDate, -MARGIN_DAY_COUNT),
+    addDaysToDate(lastDate, MARGIN_DAY_COUNT),
+    timeZone,
+  );
+  const sleeps = allSleeps.filter(
+    ({ startMs, endMs }) => endMs >= range.startMs && startMs < range.endMs,
+  );
   const days = listSleepDays(sleeps, listDates(firstDate, lastDate), timeZone, nowMs);
   const completeDays = days.filter(({ isComplete }) => isComplete);
   const nights = listPeriodNights(sleeps);
-  const pastNights = nights.filter(({ date }) => date < getNightDate(nowMs, timeZone));
+  const currentNightDate = getNightDate(nowMs, timeZone);
+  const pastNights = nights.filter(({ date }) => date < currentNightDate);
   const wakeWindows = listWakeWindows(sleeps, timeZone).filter(({ startMs }) =>
     isInPeriod(getLocalDate(startMs, timeZone)),
   );
@@ -83,4 +96,16 @@ export function analyzeSleep(
     averageNightWakingCount: getMean(pastNights.map(({ stretches }) => stretches.length - 1)),
     averageWakeWindowMs: getMean(wakeWindows.map(({ durationMs }) => durationMs)),
   };
+}
+
+/**
+ * Analyzes the sleeps among `events`; other types are ignored. Include the day before `firstDate`
+ * in `events`, so that the first day can count as complete.
+ */
+export function analyzeSleep(
+  events: readonly SleepEntry[],
+  options: SleepAnalysisOptions,
+): SleepAnalysis {
+  const sleeps = listSleepIntervals(events, options.timeZone, options.nowMs);
+  return analyzeSleepIntervals(sleeps, options);
 }

@@ -1,8 +1,9 @@
-import type { Change, RecordKind, RecordOf } from '@aydede/core/records';
+import type { RecordKind, RecordOf } from '@aydede/core/records';
 import { and, eq, gte } from 'drizzle-orm';
 import type { BabyCipher } from '../babies/access';
 import type { ServerContext } from '../context';
 import { decryptRow, type RecordRow } from './recordRows';
+import { decryptSerializedChange, type SerializedChange } from './serializedChanges';
 import { records } from './tables';
 
 const PAGE_SIZE = 2000;
@@ -10,7 +11,7 @@ const PAGE_SIZE = 2000;
 export interface ChangePage {
   cursor: number;
   more: boolean;
-  changes: Change[];
+  changes: SerializedChange[];
 }
 
 /** Reads the next page of changes, including tombstones, with a revision above `cursor`. */
@@ -28,7 +29,7 @@ export async function readChangePage(
   return {
     cursor: pageRows.at(-1)?.revision ?? cursor,
     more: rows.length > PAGE_SIZE,
-    changes: pageRows.map((row) => decryptRow(cipher, row).change),
+    changes: pageRows.map((row) => decryptSerializedChange(cipher, row)),
   };
 }
 

@@ -1,10 +1,9 @@
-import { getRecordKey, type Change } from '@aydede/core/records';
+import type { Change } from '@aydede/core/records';
 import {
   isOpenSleep,
   mergeChanges,
   parseChange,
   toCareEvent,
-  type SyncReply,
   type SyncRequest,
 } from '@aydede/core/sync';
 import { toInstant } from '@aydede/core/time';
@@ -15,6 +14,7 @@ import { runTransaction } from '../database/connection';
 import { loadRecordSet } from './loadRecordSet';
 import { readChangePage, type ChangePage } from './queries';
 import { writeRows } from './recordRows';
+import { serializeChange, type SerializedChange, type SyncResult } from './serializedChanges';
 
 interface PushResult {
   /** `access.revision` is the revision before the push. */
@@ -75,30 +75,31 @@ async function pullChanges(
   cursor: number,
 ): Promise<ChangePage> {
   if (cursor === access.revision)
-    return { cursor: cursor + written.length, more: false, changes: written };
+    return { cursor: cursor + written.length, more: false, changes: written.map(serializeChange) };
   // A cursor ahead of the server predates a restore, so the client needs everything again.
   return readChangePage(context, access, cursor > access.revision ? 0 : cursor);
+}
+
+/** A record that is in both lists is sent once, as the page has it. */
+function addWinners(pageChanges: SerializedChange[], winners: Change[]): SerializedChange[] {
+  if (winners.length === 0) return pageChanges;
+  const changes = [...winners.map(serializeChange), ...pageChanges];
+  return [...new Map(changes.map((change) => [change.recordKey, change])).values()];
 }
 
 export async function syncRecords(
   context: ServerContext,
   userId: string,
   request: SyncRequest,
-): Promise<SyncReply> {
+): Promise<SyncResult> {
   const results = request.changes.map((change) => parseChange(change, request.babyId, userId));
   const validChanges = results.flatMap((result) => ('change' in result ? result.change : []));
   const push = await pushChanges(context, userId, request.babyId, validChanges);
   announceChanges(context, push);
   const page = await pullChanges(context, push, request.cursor);
-  const changesByKey = new Map(
-    [...push.winners, ...page.changes].map((change) => [
-      getRecordKey(change.kind, change.record.id),
-      change,
-    ]),
-  );
   return {
     ...page,
-    changes: [...changesByKey.values()],
+    changes: addWinners(page.changes, push.winners),
     rejected: results.flatMap((result) => ('rejection' in result ? result.rejection : [])),
     serverTime: toInstant(context.getNowMs()),
     generation: push.access.generation,

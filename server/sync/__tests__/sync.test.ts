@@ -135,3 +135,17 @@ it('announces a started sleep to members only', async () => {
 it('closes a socket with an invalid token', async () => {
   expect(await (await openSocket(server.url, 'invalid')).closeCode).toBe(4401);
 });
+
+it('does not send the capped stamps of a record that was stamped in the future', async () => {
+  const { owner, baby } = await server.createFamily();
+  await pushChanges(owner.api, baby, [createEventChange({ updatedAt: '2099-01-01T00:00:00Z' })]);
+  const { body } = await owner.api.post('/sync', { babyId: baby.id, cursor: 0 });
+  expect(body.changes.map(Object.keys)).toEqual([['kind', 'record']]);
+});
+
+it('returns a note that contains JSON syntax unchanged', async () => {
+  const { owner, baby } = await server.createFamily();
+  const note = '"}}},{"change":\\ ğ 👶]}';
+  await pushChanges(owner.api, baby, [createEventChange({ note })]);
+  expect(await pullRecords(owner.api, baby)).toMatchObject([{ note }]);
+});

@@ -1,36 +1,25 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@aydede/core/auth';
-import { DAY_MS, MINUTE_MS } from '@aydede/core/time';
+import { DAY_MS } from '@aydede/core/time';
 import { and, eq, gt, or } from 'drizzle-orm';
-import { jwtVerify, SignJWT } from 'jose';
 import { nanoid } from 'nanoid';
 import { isDeletedAccountToken } from '../account/deletedAccountTokens';
 import type { ServerContext } from '../context';
+import { createBatchedLookup } from '../database/batchedLookup';
 import { HttpError } from '../http/errors';
 import { getUser } from '../users/queries';
+import type { Identity } from './accessTokens';
 import { sessions } from './tables';
 
-const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_TTL_MS = 180 * DAY_MS;
-
-export interface Identity {
-  userId: string;
-  sessionId: string;
-}
 
 async function issueTokens(
   context: ServerContext,
-  { userId, sessionId }: Identity,
+  identity: Identity,
   refreshToken: string,
 ): Promise<Session> {
-  const nowMs = context.getNowMs();
-  const token = await new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setIssuedAt(new Date(nowMs))
-    .setExpirationTime(new Date(nowMs + ACCESS_TOKEN_TTL_MS))
-    .sign(await context.keyring.jwtKey);
-  return { token, refreshToken, user: await getUser(context, userId) };
+  const token = await context.keyring.accessTokens.signToken(identity, context.getNowMs());
+  return { token, refreshToken, user: await getUser(context, identity.userId) };
 }
 
 function getTokenColumns({ keyring, getNowMs }: ServerContext, refreshToken: string) {
@@ -86,20 +75,20 @@ export async function revokeSession(
   realtime.disconnect(userId, sessionId);
 }
 
+const findSession = createBatchedLookup<{ userId: string }>({
+  name: 'find-sessions',
+  text: 'select id as key, user_id as "userId" from sessions where id = any($1)',
+});
+
 /** Also checks that the session still exists, so sign-out and account deletion apply at once. */
 export async function verifyAccessToken(
   { keyring, pool, getNowMs }: ServerContext,
   token: string,
 ): Promise<Identity> {
-  const options = { algorithms: ['HS256'], currentDate: new Date(getNowMs()) };
-  const { payload } = await jwtVerify(token, await keyring.jwtKey, options).catch(() => {
+  const sessionId = await keyring.accessTokens.readSessionId(token, getNowMs());
+  if (!sessionId)
     throw new HttpError(401, 'unauthorized', 'The bearer token is missing, invalid or expired');
-  });
-  const { rows } = await pool.query<Identity>({
-    name: 'find-session',
-    text: 'select id as "sessionId", user_id as "userId" from sessions where id = $1',
-    values: [payload.sid],
-  });
-  if (!rows[0]) throw new HttpError(401, 'unauthorized', 'The session was revoked');
-  return rows[0];
+  const session = await findSession(pool, sessionId);
+  if (!session) throw new HttpError(401, 'unauthorized', 'The session was revoked');
+  return { sessionId, userId: session.userId };
 }

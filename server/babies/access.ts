@@ -2,6 +2,7 @@ import type { BabyProfile } from '@aydede/core/babies';
 import type { PoolClient } from 'pg';
 import type { ServerContext } from '../context';
 import type { Cipher } from '../crypto/cipher';
+import { createBatchedLookup } from '../database/batchedLookup';
 import { HttpError } from '../http/errors';
 import type { BabyRow } from './tables';
 
@@ -17,12 +18,15 @@ export interface BabyAccess extends Pick<
 
 export type BabyCipher = Pick<BabyAccess, 'babyId' | 'cipher'>;
 
+type AccessRow = Omit<BabyAccess, 'babyId' | 'cipher'> & Pick<BabyRow, 'wrappedKey'>;
+
 const ACCESS_QUERY = `
-  select b.id as "babyId", b.owner_id as "ownerId", b.wrapped_key as "wrappedKey",
-    b.profile, b.revision, b.generation,
-    array(select user_id from memberships where baby_id = b.id) as "memberIds"
-  from babies b join memberships m on m.baby_id = b.id
-  where b.id = $1 and m.user_id = $2`;
+  select id as key, owner_id as "ownerId", wrapped_key as "wrappedKey", profile, revision,
+    generation, array(select user_id from memberships where baby_id = babies.id) as "memberIds"
+  from babies where id = any($1)`;
+
+const findBaby = createBatchedLookup<AccessRow>({ name: 'find-babies', text: ACCESS_QUERY });
+const lockBaby = createBatchedLookup<AccessRow>({ text: `${ACCESS_QUERY} for no key update` });
 
 /**
  * The membership check for every route about a baby. An unknown `babyId` also gives 403.
@@ -34,19 +38,12 @@ export async function requireMember(
   babyId: string,
   lockingClient?: PoolClient,
 ): Promise<BabyAccess> {
-  const statement = lockingClient
-    ? { name: 'lock-baby', text: `${ACCESS_QUERY} for no key update of b` }
-    : { name: 'find-baby', text: ACCESS_QUERY };
-  const { rows } = await (lockingClient ?? pool).query<
-    Omit<BabyAccess, 'cipher'> & { wrappedKey: Buffer }
-  >({
-    ...statement,
-    values: [babyId, userId],
-  });
-  if (!rows[0])
+  const row = await (lockingClient ? lockBaby(lockingClient, babyId) : findBaby(pool, babyId));
+  if (!row?.memberIds.includes(userId))
     throw new HttpError(403, 'not_member', `The user is not a member of baby ${babyId}`);
-  const { wrappedKey, ...access } = rows[0];
-  return { ...access, cipher: keyring.getBabyCipher(babyId, wrappedKey) };
+  const { ownerId, memberIds, profile, revision, generation } = row;
+  const cipher = keyring.getBabyCipher(babyId, row.wrappedKey);
+  return { babyId, ownerId, memberIds, profile, revision, generation, cipher };
 }
 
 export async function requireOwner(

@@ -1,4 +1,5 @@
-import { createHmac, hkdfSync, randomBytes, webcrypto } from 'node:crypto';
+import { createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { AccessTokens } from '../auth/accessTokens';
 import { Cipher } from './cipher';
 
 const KEY_BYTES = 32;
@@ -7,7 +8,7 @@ const KEY_BYTES = 32;
 export class Keyring {
   /** Encrypts data that belongs to a user rather than to a baby. */
   readonly userDataCipher: Cipher;
-  readonly jwtKey: Promise<webcrypto.CryptoKey>;
+  readonly accessTokens: AccessTokens;
   private readonly wrappingCipher: Cipher;
   private readonly hashKey: Buffer;
 
@@ -18,13 +19,7 @@ export class Keyring {
     this.userDataCipher = new Cipher(deriveKey('user-data'));
     this.wrappingCipher = new Cipher(deriveKey('key-wrapping'));
     this.hashKey = deriveKey('keyed-hash');
-    this.jwtKey = webcrypto.subtle.importKey(
-      'raw',
-      deriveKey('jwt'),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    );
+    this.accessTokens = new AccessTokens(deriveKey('jwt'));
   }
 
   /** Returns an HMAC-SHA256 of `value` in base64url; `purpose` separates domains. */

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import fastify, { LogController } from 'fastify';
 import {
@@ -6,6 +5,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { handleError, serializeError } from './errors';
 
@@ -36,7 +36,11 @@ export async function createApp(settings: Settings): Promise<App> {
       .status(404)
       .send({ code: 'not_found', message: `No ${request.method} route matches the URL` }),
   );
-  await app.register(helmet);
+  // Not @fastify/helmet, which rebuilds this middleware for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   return app;
 }

@@ -2,7 +2,7 @@ import { SOCKET_UNAUTHORIZED_CODE, type ServerMessage } from '@aydede/core/realt
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
-import type { Identity } from '../auth/sessions';
+import type { Identity } from '../auth/accessTokens';
 import { BroadcastChannel } from './broadcastChannel';
 
 const SERVICE_RESTART_CODE = 1012;

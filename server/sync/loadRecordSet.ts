@@ -1,4 +1,4 @@
-import { isSleep, type Change } from '@aydede/core/records';
+import { isSleep, type Change, type RecordKind } from '@aydede/core/records';
 import {
   isOpenSleep,
   RecordSet,
@@ -8,14 +8,19 @@ import {
 } from '@aydede/core/sync';
 import type { Pool, PoolClient } from 'pg';
 import type { BabyAccess } from '../babies/access';
+import { createBatchedLookup } from '../database/batchedLookup';
 import { decryptRow, type RecordRow } from './recordRows';
 
 // `offset 0` keeps each subquery an index lookup per element, whatever the table statistics say.
-const BY_KEY_QUERY = `
-  select found.* from unnest($2::text[], $3::text[]) as requested (kind, id), lateral (
+
+/** The key is `babyId/kind/id`; the schemas allow no slash in any of them. */
+const findRecordRow = createBatchedLookup<RecordRow>({
+  text: `select key, found.* from unnest($1::text[]) as key, lateral (
     select kind, id, payload from records
-    where baby_id = $1 and kind = requested.kind and id = requested.id offset 0
-  ) found`;
+    where baby_id = split_part(key, '/', 1) and kind = split_part(key, '/', 2)
+      and id = split_part(key, '/', 3) offset 0
+  ) found`,
+});
 
 const NEARBY_SLEEPS_QUERY = `
   select kind, id, payload from records where baby_id = $1 and is_open_sleep
@@ -27,41 +32,34 @@ const NEARBY_SLEEPS_QUERY = `
     order by start_at offset 0
   ) found`;
 
-function listMergeTargetKeys(entries: StoredChange[]) {
-  return entries.flatMap(({ change: { kind, record } }) =>
-    record.deleted && record.mergedInto ? { kind, id: record.mergedInto } : [],
-  );
-}
-
 /** Loads every stored record that merging `changes` can read or modify. */
 export async function loadRecordSet(
   client: Pool | PoolClient,
   { babyId, cipher }: BabyAccess,
   changes: Change[],
 ): Promise<RecordSet> {
-  async function queryEntries(text: string, ...values: unknown[]): Promise<StoredChange[]> {
-    const { rows } = await client.query<RecordRow>(text, [babyId, ...values]);
+  async function loadWithMergeTargets(kind: RecordKind, id: string): Promise<StoredChange[]> {
+    const row = await findRecordRow(client, `${babyId}/${kind}/${id}`);
+    if (!row) return [];
+    const entry = decryptRow(cipher, row);
+    const { record } = entry.change;
+    if (!record.deleted || !record.mergedInto) return [entry];
+    return [entry, ...(await loadWithMergeTargets(kind, record.mergedInto))];
+  }
+
+  async function loadNearbySleeps(): Promise<StoredChange[]> {
+    const sleeps = changes.flatMap((change) => toCareEvent(change) ?? []).filter(isSleep);
+    if (sleeps.length === 0) return [];
+    const { rows } = await client.query<RecordRow>(NEARBY_SLEEPS_QUERY, [
+      babyId,
+      sleeps.filter(isOpenSleep).map(({ startAt }) => startAt),
+      `${SAME_SLEEP_WINDOW_MS} ms`,
+    ]);
     return rows.map((row) => decryptRow(cipher, row));
   }
 
-  let entries: StoredChange[] = [];
-  let keys = changes.map(({ kind, record }) => ({ kind, id: record.id }));
-  while (keys.length > 0) {
-    const foundEntries = await queryEntries(
-      BY_KEY_QUERY,
-      keys.map(({ kind }) => kind),
-      keys.map(({ id }) => id),
-    );
-    entries = entries.concat(foundEntries);
-    keys = listMergeTargetKeys(foundEntries);
-  }
-
-  const sleeps = changes.flatMap((change) => toCareEvent(change) ?? []).filter(isSleep);
-  if (sleeps.length > 0) {
-    const openStarts = sleeps.filter(isOpenSleep).map(({ startAt }) => startAt);
-    entries = entries.concat(
-      await queryEntries(NEARBY_SLEEPS_QUERY, openStarts, `${SAME_SLEEP_WINDOW_MS} ms`),
-    );
-  }
-  return new RecordSet(entries);
+  const storedEntries = await Promise.all(
+    changes.map(({ kind, record }) => loadWithMergeTargets(kind, record.id)),
+  );
+  return new RecordSet([...storedEntries.flat(), ...(await loadNearbySleeps())]);
 }

@@ -2,8 +2,10 @@ import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import packageJson from '../../package.json' with { type: 'json' };
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const START_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1);
 
 export function buildReleaseServer() {
   execSync('npm run -s build:server', { cwd: ROOT_DIRECTORY });
@@ -11,7 +13,7 @@ export function buildReleaseServer() {
 
 /** Runs the built release entry in a child process. Rejects with its stderr if it exits during startup. */
 export async function startReleaseServer(environment) {
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     cwd: ROOT_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment, LOG_LEVEL: 'info' },
   });

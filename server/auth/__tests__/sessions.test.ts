@@ -13,6 +13,13 @@ it('refuses an access token after 15 minutes', async () => {
   expect((await user.api.get('/me')).status).toBe(401);
 });
 
+it('refuses an expired access token that it has accepted before', async () => {
+  const user = await server.createUser();
+  await user.api.get('/me');
+  server.clock.offsetMs = 16 * MINUTE_MS;
+  expect((await user.api.get('/me')).status).toBe(401);
+});
+
 it('returns the same successor when a renewal is repeated', async () => {
   const { session } = await server.createUser();
   const first = await renewSession(session);

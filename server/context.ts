@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type PgBoss from 'pg-boss';
 import type { ServerArea } from './area';
+import type { BriefingComposer } from './briefing/composeFromLog';
 import type { Keyring } from './crypto/keyring';
 import type { Database } from './database/connection';
 import type { MailSender } from './mail/mailSender';
@@ -20,4 +21,6 @@ export interface ServerContext {
   logger: FastifyBaseLogger;
   getNowMs: () => number;
   areas: readonly ServerArea[];
+  /** Without it, the briefing job composes on the main thread. */
+  composeDueBriefing?: BriefingComposer;
 }

@@ -9,7 +9,7 @@ import type { MailSender } from './mail/mailSender';
 import { RealtimeHub } from './realtime/hub';
 import type { Settings } from './settings';
 
-export interface ServerOptions {
+export interface ServerOptions extends Pick<ServerContext, 'composeDueBriefing'> {
   settings: Settings;
   mail: MailSender;
   getNowMs?: () => number;
@@ -22,6 +22,7 @@ export async function createServer({
   settings,
   mail,
   getNowMs = Date.now,
+  composeDueBriefing,
   extendApp,
 }: ServerOptions) {
   const app = await createApp(settings);
@@ -42,6 +43,7 @@ export async function createServer({
     logger,
     getNowMs,
     areas: SERVER_AREAS,
+    composeDueBriefing,
   };
 
   app.addHook('onClose', async () => {

@@ -33,7 +33,7 @@ const lockBaby = createBatchedLookup<AccessRow>({ text: `${ACCESS_QUERY} for no 
  * With `lockingClient`, the baby's row stays locked until that client's transaction ends.
  */
 export async function requireMember(
-  { pool, keyring }: ServerContext,
+  { pool, keyring }: Pick<ServerContext, 'pool' | 'keyring'>,
   userId: string,
   babyId: string,
   lockingClient?: PoolClient,

@@ -10,8 +10,8 @@ import { createBriefing } from './dailyBriefing';
 import { briefingRetries, briefings } from './tables';
 
 const BATCH_SIZE = 1000;
-/** Leaves most of the connection pool to requests. */
-const CONCURRENCY = 3;
+/** Leaves at least half of the connection pool to requests. */
+const CONCURRENCY = 5;
 
 /** Lists the missing briefings of `timeZone`, one for each language that a baby's carers use. */
 async function listDueBriefings(
@@ -67,7 +67,8 @@ async function processDueBriefing(
   { babyId, ownerId, language }: DueBriefing,
 ): Promise<void> {
   try {
-    await createBriefing(context, await requireMember(context, ownerId, babyId), language);
+    const access = await requireMember(context, ownerId, babyId);
+    await createBriefing(context, access, language, context.composeDueBriefing);
   } catch (error) {
     context.logger.error({ err: error }, 'briefing creation failed');
     await scheduleRetry(context, babyId);

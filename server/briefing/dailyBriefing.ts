@@ -1,13 +1,11 @@
-import { composeBriefing } from '@aydede/core/briefingContent';
-import { createLogContext } from '@aydede/core/logFacts';
 import type { Language } from '@aydede/core/text';
 import { addDaysToDate } from '@aydede/core/time';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import { decryptBabyProfile, type BabyAccess } from '../babies/access';
 import type { ServerContext } from '../context';
 import type { Cipher } from '../crypto/cipher';
-import { loadBabyLog } from '../guidance/babyLog';
-import { isBriefingCurrent, toStoredBriefing, type StoredBriefing } from './storedBriefing';
+import { composeFromLog, type BriefingComposer } from './composeFromLog';
+import { isBriefingCurrent, type StoredBriefing } from './storedBriefing';
 import { briefings } from './tables';
 
 const RETENTION_DAY_COUNT = 30;
@@ -26,11 +24,11 @@ export async function createBriefing(
   context: ServerContext,
   access: BabyAccess,
   language: Language,
+  composeBriefing: BriefingComposer = (task) => composeFromLog(context, task),
 ): Promise<StoredBriefing> {
-  const { db, realtime } = context;
-  const { babyId, cipher, memberIds } = access;
-  const logContext = createLogContext(await loadBabyLog(context, access), language);
-  const briefing = toStoredBriefing(composeBriefing(logContext), logContext);
+  const { db, realtime, getNowMs } = context;
+  const { babyId, ownerId, cipher, memberIds } = access;
+  const briefing = await composeBriefing({ babyId, ownerId, language, nowMs: getNowMs() });
   const { date } = briefing;
   const payload = cipher.encryptJson(getRowId(briefing), briefing);
   const isOfBaby = eq(briefings.babyId, babyId);

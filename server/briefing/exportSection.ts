@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { ExportSection } from '../area';
 import { babies, memberships } from '../babies/tables';
 import { decryptBriefing } from './dailyBriefing';
-import { toBriefingReply } from './storedBriefing';
+import { toBriefingReply } from './briefingReply';
 import { briefings } from './tables';
 
 export const briefingsExportSection: ExportSection = {

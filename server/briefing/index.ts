@@ -9,10 +9,10 @@ import { requireMember } from '../babies/access';
 import { scheduleRecurringJob } from '../jobs/recurringJob';
 import { runWithQuota } from '../quotas/quota';
 import { createDueBriefings } from './briefingJob';
+import { toBriefingReply } from './briefingReply';
 import { getDailyBriefing } from './dailyBriefing';
 import { briefingsExportSection } from './exportSection';
 import { createPersonalisedBriefing, findPersonalisedBriefing } from './personalisedBriefing';
-import { toBriefingReply } from './storedBriefing';
 import { briefingRetries } from './tables';
 
 export const briefingArea: ServerArea = {

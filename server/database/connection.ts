@@ -3,7 +3,8 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
-import pg from 'pg';
+import type pg from 'pg';
+import { createPool } from './pool';
 
 /** The database or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -26,10 +27,8 @@ async function migrateDatabase(pool: pg.Pool): Promise<void> {
 }
 
 export async function openDatabase(connectionString: string, logger: FastifyBaseLogger) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = createPool(connectionString);
   pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
-  // A checked-out client also emits its query's error, which without a listener ends the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
   await migrateDatabase(pool);
   const db: Database = drizzle(pool, { casing: 'snake_case' });
   return { pool, db };

@@ -17,7 +17,7 @@ const LOG_QUERY = `
   ) as log order by start_at`;
 
 export async function loadBabyLog(
-  { pool, getNowMs }: ServerContext,
+  { pool, getNowMs }: Pick<ServerContext, 'pool' | 'getNowMs'>,
   access: Pick<BabyAccess, 'babyId' | 'cipher' | 'profile'>,
 ): Promise<BabyLog> {
   const nowMs = getNowMs();

@@ -11,7 +11,7 @@ import { Deferred } from '@/components/shell/Deferred';
 import { DialogHost } from '@/components/shell/DialogHost';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { FONT_ASSETS } from '@/constants/fonts';
-import { bootstrapApp } from '@/data/bootstrap';
+import { bootstrapApp, loadLanguage } from '@/data/bootstrap';
 import { queryClient } from '@/data/queryClient';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { PlatformServices } from '@/platform/services';
@@ -20,10 +20,14 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: PlatformServices }) {
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+  const [areAssetsLoaded, setAreAssetsLoaded] = useState(false);
 
   useEffect(() => {
     if (status !== 'loading') return SplashScreen.hide();
-    Promise.all([bootstrapApp(services), loadFonts(FONT_ASSETS)]).then(
+    const assetLoading = Promise.all([loadFonts(FONT_ASSETS), loadLanguage()]).then(() =>
+      setAreAssetsLoaded(true),
+    );
+    Promise.all([bootstrapApp(services), assetLoading]).then(
       () => setStatus('ready'),
       () => setStatus('failed'),
     );
@@ -31,7 +35,7 @@ export function App({ services }: { services: PlatformServices }) {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {/* Deferred, so that the database starts opening before the UI modules load. */}
+      {/* Deferred, so that rendering does not delay the replies of the opening database. */}
       <Deferred>
         <KeyboardProvider>
           <StatusBar style="light" />
@@ -41,7 +45,7 @@ export function App({ services }: { services: PlatformServices }) {
           ) : (
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary>
-                <RootNavigator isReady={status === 'ready'} />
+                <RootNavigator areAssetsLoaded={areAssetsLoaded} isReady={status === 'ready'} />
               </ErrorBoundary>
             </QueryClientProvider>
           )}

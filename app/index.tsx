@@ -2,8 +2,8 @@ import './platform/polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { listenForCompanionCommands } from './data/companion/bridge';
 import { createPhoneServices } from './platform/phoneServices';
+import { startApp } from './startApp';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl?.startsWith('https://')) {
@@ -11,6 +11,6 @@ if (!apiUrl?.startsWith('https://')) {
 }
 
 const services = createPhoneServices(apiUrl.replace(/\/+$/, ''));
-listenForCompanionCommands(services);
+startApp(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,29 +1,24 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
-import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/App';
-import { listenForCompanionCommands } from '@/data/companion/bridge';
+import { startApp } from '@/startApp';
 import { WatchPage } from './app/companion/WatchPage';
 import { createDevServices } from './app/devServices';
-import { SingleTabGate } from './app/SingleTabGate';
+import { acquireTabLock, SingleTabGate } from './app/SingleTabGate';
 
 const services = createDevServices();
 
-function PhoneApp() {
-  // Not at module scope: a command opens the database, which needs the lock of `SingleTabGate`.
-  useEffect(() => listenForCompanionCommands(services), []);
-  return <App services={services} />;
-}
-
-function DevApp() {
-  if (Platform.OS !== 'web') return <PhoneApp />;
-  if (location.pathname === '/watch') return <WatchPage />;
-  return (
-    <SingleTabGate>
-      <PhoneApp />
+if (Platform.OS !== 'web') {
+  startApp(services);
+  registerRootComponent(() => <App services={services} />);
+} else if (location.pathname === '/watch') {
+  registerRootComponent(WatchPage);
+} else {
+  const tabLock = acquireTabLock().then(() => startApp(services));
+  registerRootComponent(() => (
+    <SingleTabGate tabLock={tabLock}>
+      <App services={services} />
     </SingleTabGate>
-  );
+  ));
 }
-
-registerRootComponent(DevApp);

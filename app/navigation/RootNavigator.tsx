@@ -8,7 +8,7 @@ import { TRANSITION_MS } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { getSelectedBaby, useBabiesStore } from '@/stores/babies';
-import { useSessionStore } from '@/stores/session';
+import { useHasAccount, useSessionStore } from '@/stores/session';
 import { useInviteLinks } from './inviteLinks';
 import { MainRoute } from './MainRoute';
 import { navigationRef } from './navigationRef';
@@ -33,9 +33,19 @@ function renderRoutes(scope: RouteDefinition['scope']) {
     ));
 }
 
-/** It mounts with an empty screen while the database opens, so that both load in parallel. */
-export function RootNavigator({ isReady }: { isReady: boolean }) {
-  const isSignedIn = useSessionStore((state) => isReady && state.account !== null);
+interface RootNavigatorProps {
+  /** The fonts and the translations are loaded. */
+  areAssetsLoaded: boolean;
+  /** The assets and any stored session are loaded. */
+  isReady: boolean;
+}
+
+/** It mounts behind the splash screen while the database opens, so that both load in parallel. */
+export function RootNavigator({ areAssetsLoaded, isReady }: RootNavigatorProps) {
+  const isSignedIn = useHasAccount() && areAssetsLoaded;
+  const hasSession = useSessionStore(
+    ({ account, isRestoring }) => areAssetsLoaded && (account !== null || isRestoring),
+  );
   const babyId = useBabiesStore((state) => (isSignedIn ? getSelectedBaby(state)?.id : undefined));
   const signedOutScreen = isReady ? SignInScreen : Screen;
   const animation = useReducedMotion() ? 'none' : 'fade';
@@ -52,8 +62,8 @@ export function RootNavigator({ isReady }: { isReady: boolean }) {
       >
         <Stack.Screen
           name="Main"
-          navigationKey={String(isSignedIn)}
-          component={isSignedIn ? MainRoute : signedOutScreen}
+          navigationKey={String(hasSession)}
+          component={hasSession ? MainRoute : signedOutScreen}
         />
         {isSignedIn && renderRoutes('account')}
         {babyId !== undefined && (

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,8 @@ import { HealthScreen } from '@/screens/health/HealthScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { TrendsScreen } from '@/screens/trends/TrendsScreen';
-import { useBaby } from '@/stores/babies';
+import { useOptionalBaby } from '@/stores/babies';
+import { useHasAccount } from '@/stores/session';
 
 const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS = {
@@ -28,15 +29,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** Scenes are transparent, so an unfocused one is hidden. Switching baby resets a scene's state. */
 function TabScene({ children }: PropsWithChildren) {
-  const { id } = useBaby();
+  const baby = useOptionalBaby();
+  const hasAccount = useHasAccount();
+  const isFocused = useIsFocused();
+  if (!baby || !hasAccount) return null;
   return (
-    <View key={id} className="flex-1" style={{ display: useIsFocused() ? 'flex' : 'none' }}>
+    <View key={baby.id} className="flex-1" style={{ display: isFocused ? 'flex' : 'none' }}>
       {children}
     </View>
   );
 }
 
-export function TabNavigator() {
+export const TabNavigator = memo(function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -76,4 +80,4 @@ export function TabNavigator() {
       <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
   );
-}
+});

@@ -5,6 +5,8 @@ import type { Account, OpenAccount } from '@/data/account';
 interface SessionState {
   account: OpenAccount | null;
   user: User | null;
+  /** A stored session was found, and its database is opening. */
+  isRestoring: boolean;
   /** The server refused the last session, as opposed to the user signing out. */
   wasExpired: boolean;
 }
@@ -12,8 +14,13 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   account: null,
   user: null,
+  isRestoring: false,
   wasExpired: false,
 }));
+
+export function useHasAccount(): boolean {
+  return useSessionStore((state) => state.account !== null);
+}
 
 export function useAccount(): Account {
   const account = useSessionStore((state) => state.account);

@@ -5,18 +5,29 @@ const LOCK_NAME = 'aydede-database';
 const NOTICE_DELAY_MS = 500;
 
 /** The browser's SQLite files allow one connection, so a second tab waits for the first to close. */
-export function SingleTabGate({ children }: PropsWithChildren) {
+export function acquireTabLock(): Promise<void> {
+  return new Promise((resolve) => {
+    void navigator.locks.request(LOCK_NAME, () => {
+      resolve();
+      // The lock is held until the promise settles, which is when the tab closes.
+      return new Promise(() => undefined);
+    });
+  });
+}
+
+export function SingleTabGate({
+  tabLock,
+  children,
+}: PropsWithChildren<{ tabLock: Promise<void> }>) {
   const [status, setStatus] = useState<'requested' | 'blocked' | 'acquired'>('requested');
 
   useEffect(() => {
     const timer = setTimeout(() => setStatus('blocked'), NOTICE_DELAY_MS);
-    void navigator.locks.request(LOCK_NAME, () => {
+    void tabLock.then(() => {
       clearTimeout(timer);
       setStatus('acquired');
-      // The lock is held until the promise settles, which is when the tab closes.
-      return new Promise(() => undefined);
     });
-  }, []);
+  }, [tabLock]);
 
   if (status !== 'blocked') return status === 'acquired' && children;
   return (

@@ -3,11 +3,11 @@ import { BriefingEffects } from '@/components/briefing/BriefingEffects';
 import { CompanionEffects } from '@/components/companion/CompanionEffects';
 import { HealthEffects } from '@/components/health/HealthEffects';
 import { PhotoUploadEffects } from '@/components/photos/PhotoUploadEffects';
-import { useReconnect } from '@/hooks/useReconnect';
+import { useServerConnection } from '@/hooks/useServerConnection';
 
 /** Background work that lasts as long as the signed-in session. It renders nothing. */
 export function AccountEffects() {
-  useReconnect();
+  useServerConnection();
   return (
     <>
       <PlanEffects />

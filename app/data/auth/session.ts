@@ -29,14 +29,18 @@ async function activateSession(session: Session, isRestored: boolean): Promise<v
     // A failed refresh is repeated by the `ready` message of the next connection.
     if (type === 'ready' || type === 'account.changed') refreshUser(account).catch(() => undefined);
   });
-  account.realtime.connect();
-  void account.sync.requestFullSync();
 }
 
 /** Opens the stored session, if there is one. Needs no network. */
 export async function restoreSession(): Promise<void> {
   const storedSession = await getServices().secureStorage.getItemAsync(SESSION_KEY);
-  if (storedSession) await activateSession(JSON.parse(storedSession) as Session, true);
+  if (!storedSession) return;
+  useSessionStore.setState({ isRestoring: true });
+  try {
+    await activateSession(JSON.parse(storedSession) as Session, true);
+  } finally {
+    useSessionStore.setState({ isRestoring: false });
+  }
 }
 
 export async function startSession(session: Session): Promise<void> {

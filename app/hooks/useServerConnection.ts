@@ -4,15 +4,19 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAccount } from '@/stores/session';
 
-/** Syncs without waiting for the backoff when the app is foregrounded or the network changes. */
-export function useReconnect(): void {
+/** Connects and syncs on mount, and without backoff on foregrounding or a network change. */
+export function useServerConnection(): void {
   const { realtime, sync } = useAccount();
   useEffect(() => {
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      focusManager.setFocused(state === 'active');
-      if (state !== 'active') return;
+    function connectAndSync() {
       realtime.connect();
       void sync.requestFullSync();
+    }
+
+    connectAndSync();
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') connectAndSync();
     });
     const networkSubscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected) realtime.connect();

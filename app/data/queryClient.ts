@@ -1,6 +1,7 @@
 import type { RecordKind } from '@aydede/core/records';
 import type { Interval } from '@aydede/core/time';
 import { notifyManager, QueryClient, queryOptions } from '@tanstack/react-query';
+import { waitForCareCommands } from './care/careCommands';
 import type { RecordReader } from './database/recordReader';
 import type { RecordsChangedEvent } from './database/recordTable';
 
@@ -23,11 +24,15 @@ export function createRecordQuery<Result>(
   babyId: string,
   kind: RecordKind,
   queryKey: readonly unknown[],
-  queryFn: () => Promise<Result>,
+  readResult: () => Promise<Result>,
 ) {
   return queryOptions({
     queryKey: [RECORDS_QUERY_KEY, babyId, kind, ...queryKey],
-    queryFn,
+    async queryFn() {
+      // A read between two quick taps would undo the optimistic update of the second.
+      if (kind === 'careEvent') await waitForCareCommands();
+      return readResult();
+    },
     staleTime: Infinity,
   });
 }

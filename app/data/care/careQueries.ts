@@ -5,14 +5,9 @@ import { getDayInterval, getLocalDate, toInstant } from '@aydede/core/time';
 import type { LocalStore } from '../database/localStore';
 import type { RecordReader } from '../database/recordReader';
 import { createRecordListQuery, createRecordQuery, queryClient } from '../queryClient';
-import { waitForCareCommands } from './careCommands';
 
 export function createCareStatusQuery(reader: RecordReader, babyId: string) {
-  return createRecordQuery(babyId, 'careEvent', ['status'], async () => {
-    // A read between two quick taps would undo the optimistic update of the second.
-    await waitForCareCommands();
-    return reader.getCareStatus(babyId);
-  });
+  return createRecordQuery(babyId, 'careEvent', ['status'], () => reader.getCareStatus(babyId));
 }
 
 function upsertEvent(events: CareEvent[], event: CareEvent): CareEvent[] {
@@ -45,6 +40,7 @@ export function applyOptimisticUpdate(
   const today = getDayInterval(getLocalDate(command.atMs, timeZone), timeZone);
   const todayKey = createRecordListQuery(reader, babyId, 'careEvent', today).queryKey;
   void queryClient.cancelQueries({ queryKey: statusKey });
+  void queryClient.cancelQueries({ queryKey: todayKey });
   queryClient.setQueryData(
     statusKey,
     getCareStatus(upsertEvent(Object.values(status).filter(Boolean), event)),

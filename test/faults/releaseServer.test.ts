@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
+import { startFakeSmtpServer } from '../fakes/fakeSmtpServer';
 import { createApiClient } from '../support/apiClient';
 import { startReleaseServer } from '../support/releaseServer';
 import { setUpTestServer } from '../support/serverFixture';
@@ -9,23 +7,9 @@ import { createEventChange, pullRecords, pushChanges } from '../support/syncRequ
 
 const server = await setUpTestServer();
 
-async function startSmtpServer() {
-  const messages = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, session, acknowledge) {
-      messages.push({ recipient: session.envelope.rcptTo[0].address, source: await text(stream) });
-      acknowledge();
-    },
-  });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtpServer.close());
-  return { url: `smtp://127.0.0.1:${smtpServer.server.address().port}`, messages };
-}
-
 it('signs in with a code delivered over SMTP', async () => {
-  const smtp = await startSmtpServer();
+  const smtp = await startFakeSmtpServer();
+  onTestFinished(smtp.stop);
   const release = await startReleaseServer({ ...server.environment, SMTP_URL: smtp.url });
   onTestFinished(() => release.stop());
   const api = createApiClient(release.url);

@@ -1,10 +1,9 @@
 import { findTopics, isTopicForAge, searchTopics, type Topic, type TopicMatch } from '../knowledge';
 import type { LogContext, LogFact } from '../logFacts';
 
-/** Below this score the words match only by accident, and the engine says that it does not know. */
-const MIN_SCORE = 3.5;
 const MIN_RELATIVE_SCORE = 0.4;
-const SIGNAL_BOOST = 1.25;
+const MIN_RELATIVE_EVENT_SCORE = 0.7;
+const SIGNAL_BOOST = 1.4;
 const CONTRADICTION_PENALTY = 0.5;
 const MAX_TOPIC_COUNT = 3;
 const MAX_EVIDENCE_COUNT = 2;
@@ -29,6 +28,12 @@ function getLogWeight(topic: Topic, facts: readonly LogFact[]): number {
   return isContradicted ? CONTRADICTION_PENALTY : 1;
 }
 
+function getMinRelativeScore(topic: Topic, facts: readonly LogFact[]): number {
+  const isUnloggedEvent =
+    EVENT_TOPIC_IDS.includes(topic.id) && listSignalFacts(topic, facts).length === 0;
+  return isUnloggedEvent ? MIN_RELATIVE_EVENT_SCORE : MIN_RELATIVE_SCORE;
+}
+
 /** Lists the facts that bear on `topic`, those that support it first. */
 export function listEvidence(topic: Topic, facts: readonly LogFact[]): string[] {
   const backgroundFacts = topic.facts.flatMap((kind) => facts.filter((fact) => fact.kind === kind));
@@ -49,9 +54,9 @@ export function rankTopics(
   const matches = searchTopics(text, language)
     .map(weighMatch)
     .sort((first, second) => second.score - first.score);
-  const minScore = Math.max(MIN_SCORE, (matches[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
+  const bestScore = matches[0]?.score ?? 0;
   return matches
-    .filter(({ score }) => score >= minScore)
+    .filter(({ topic, score }) => score >= bestScore * getMinRelativeScore(topic, facts))
     .slice(0, MAX_TOPIC_COUNT)
     .map(({ topic }) => topic);
 }

@@ -8,7 +8,9 @@ import breastfeeding from './topics/breastfeeding.json' with { type: 'json' };
 import crying from './topics/crying.json' with { type: 'json' };
 import development from './topics/development.json' with { type: 'json' };
 import digestion from './topics/digestion.json' with { type: 'json' };
+import familyLife from './topics/familyLife.json' with { type: 'json' };
 import illness from './topics/illness.json' with { type: 'json' };
+import minorAilments from './topics/minorAilments.json' with { type: 'json' };
 import nightSleep from './topics/nightSleep.json' with { type: 'json' };
 import parents from './topics/parents.json' with { type: 'json' };
 import safety from './topics/safety.json' with { type: 'json' };
@@ -24,7 +26,9 @@ const TOPIC_FILES = [
   crying,
   development,
   digestion,
+  familyLife,
   illness,
+  minorAilments,
   nightSleep,
   parents,
   safety,

@@ -3,13 +3,12 @@ import { rankRedFlags, type RedFlag } from './redFlag';
 import { ACCIDENT_RULES } from './rules/accidents';
 import { AIRWAY_RULES } from './rules/airway';
 import { assessCombinedSigns } from './rules/combinedSigns';
-import { assessConcernScore } from './rules/concernScore';
 import { COOCCURRENCE_RULES } from './rules/cooccurrence';
 import { DEHYDRATION_RULES } from './rules/dehydration';
 import { DIGESTION_RULES } from './rules/digestion';
-import { FALLBACK_RULES } from './rules/fallback';
 import { HEAD_INJURY_RULES } from './rules/headInjury';
 import { ILLNESS_RULES } from './rules/illness';
+import { IMPLIED_SIGN_RULES } from './rules/impliedSigns';
 import { INGESTION_RULES } from './rules/ingestion';
 import { INJURY_RULES } from './rules/injury';
 import { removeLookAlikes } from './rules/lookAlikes';
@@ -24,6 +23,8 @@ import { VITAL_SIGN_RULES } from './rules/vitalSigns';
 import { standardizeWording } from './standardizeWording';
 import { readStatedAgeDays } from './statedAge';
 import { assessTemperature, FEVER_CELSIUS, readTemperatures } from './temperature';
+import { addScoredFlag } from './wordScore/scoredFlag';
+import { getWordScore } from './wordScore/wordScore';
 
 /** Within a level, the first matching rule supplies the advice, so specific causes come first. */
 const RULES = [
@@ -42,6 +43,7 @@ const RULES = [
   ...NAMED_EMERGENCY_RULES,
   ...OBSERVATION_RULES,
   ...COOCCURRENCE_RULES,
+  ...IMPLIED_SIGN_RULES,
 ];
 
 /** Words that outweigh a rule's harmless reading. */
@@ -83,19 +85,12 @@ export function findRedFlags(text: string, ageDays: number | null): RedFlag[] {
   const effectiveAgeDays = knownAges.length > 0 ? Math.min(...knownAges) : null;
   const temperatures = readTemperatures(fullMessage);
   const hasFever = reportsFever(message, temperatures);
-  const applyRules = (rules: RedFlagRule[]): RedFlag[] =>
-    rules
-      .filter((rule) => hasFever || !rule.needsFever)
-      .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
-      .map(({ code, level }) => ({ code, level }));
+  const ruleFlags = RULES.filter((rule) => hasFever || !rule.needsFever)
+    .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
+    .map(({ code, level }) => ({ code, level }));
   const flags = [
     ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),
-    ...applyRules(RULES),
+    ...ruleFlags,
   ].concat(assessCombinedSigns(message, hasFever, effectiveAgeDays) ?? []);
-  // The fallback rules are less precise, so they add nothing to a recognized emergency.
-  const hasEmergency = flags.some(({ level }) => level !== 'doctorToday');
-  if (!hasEmergency) flags.push(...applyRules(FALLBACK_RULES));
-  if (flags.length > 0) return rankRedFlags(flags);
-  const concernFlag = assessConcernScore(message);
-  return concernFlag ? [concernFlag] : [];
+  return rankRedFlags(addScoredFlag(flags, getWordScore(text, effectiveAgeDays), effectiveAgeDays));
 }

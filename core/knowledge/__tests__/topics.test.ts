@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { searchTopics, TOPICS } from '..';
+import topicWeights from '../topicWeights.json' with { type: 'json' };
 
 const topicIds = TOPICS.map(({ id }) => id);
 
@@ -15,6 +16,10 @@ describe('TOPICS', () => {
 
   it('has unique ids', () => {
     expect(new Set(topicIds).size).toBe(topicIds.length);
+  });
+
+  it('has fitted weights for every topic', () => {
+    expect(topicWeights.labels).toEqual([...topicIds].sort());
   });
 
   it('names only existing topics as causes', () => {

@@ -1,5 +1,6 @@
 import { getRecordKey, type CareEvent, type Change, type RecordKind } from '../records';
 
+/** The server cuts `change` out of the stored JSON, so no other property may be an object. */
 export interface StoredChange {
   change: Change;
   /** Original values of future `updatedAt` stamps that were capped; identifies their replays. */

@@ -10,7 +10,7 @@ import { createBriefing } from './dailyBriefing';
 import { briefingRetries, briefings } from './tables';
 
 const BATCH_SIZE = 1000;
-/** Leaves at least half of the connection pool to requests. */
+/** Keeps the worker threads busy, and leaves half of the main thread's connections to requests. */
 const CONCURRENCY = 5;
 
 /** Lists the missing briefings of `timeZone`, one for each language that a baby's carers use. */

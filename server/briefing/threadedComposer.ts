@@ -7,6 +7,8 @@ const THREAD_COUNT = 2;
 /** One task computes while the other waits for the database. */
 const TASKS_PER_THREAD = 2;
 const IDLE_TIMEOUT_MS = 5000;
+/** A task would otherwise wait forever if no thread can start. */
+const TASK_TIMEOUT_MS = 30_000;
 
 /** Composes on threads that exist only during a run, so that the job does not delay requests. */
 export function createThreadedComposer(workerUrl: URL, settings: Settings): BriefingComposer {
@@ -20,5 +22,7 @@ export function createThreadedComposer(workerUrl: URL, settings: Settings): Brie
     // The default blocks an idle thread, which would stall its database connections.
     atomics: 'disabled',
   });
-  return (task) => threadPool.run(task);
+  // Without a listener, a thread that fails outside a task ends the process.
+  threadPool.on('error', (error) => console.error('briefing thread failed', error));
+  return (task) => threadPool.run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
 }

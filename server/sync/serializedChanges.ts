@@ -22,7 +22,7 @@ export function decryptSerializedChange(cipher: Cipher, row: RecordRow): Seriali
   const recordKey = getRecordKey(row.kind, row.id);
   // Either `{"change":{…}}` or `{"change":{…},"cappedStamps":[…]}`.
   const storedJson = cipher.decrypt(recordKey, row.payload).toString();
-  const hasOnlyChange = storedJson.endsWith('}}');
+  const hasOnlyChange = storedJson.startsWith(CHANGE_PREFIX) && storedJson.endsWith('}}}');
   if (hasOnlyChange) return { recordKey, json: storedJson.slice(CHANGE_PREFIX.length, -1) };
   return serializeChange((JSON.parse(storedJson) as StoredChange).change);
 }

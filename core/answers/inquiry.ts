@@ -85,8 +85,8 @@ export function analyzeQuestion(
     topics = rankTopics(`${previousTurn.text} ${text}`, context, facts);
   }
   const redFlags = [
-    ...(previousTurn ? findConversationRedFlags(text, previousTurn, context.ageDays) : []),
     ...findRedFlags(text, context.ageDays),
+    ...(previousTurn ? findConversationRedFlags(text, previousTurn, context.ageDays) : []),
     assessLoggedTemperature(context),
   ];
   const [redFlag = null] = rankRedFlags(redFlags.filter((flag) => flag !== null));

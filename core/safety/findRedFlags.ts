@@ -6,9 +6,9 @@ import { assessCombinedSigns } from './rules/combinedSigns';
 import { COOCCURRENCE_RULES } from './rules/cooccurrence';
 import { DEHYDRATION_RULES } from './rules/dehydration';
 import { DIGESTION_RULES } from './rules/digestion';
+import { FALLBACK_RULES } from './rules/fallback';
 import { HEAD_INJURY_RULES } from './rules/headInjury';
 import { ILLNESS_RULES } from './rules/illness';
-import { IMPLIED_SIGN_RULES } from './rules/impliedSigns';
 import { INGESTION_RULES } from './rules/ingestion';
 import { INJURY_RULES } from './rules/injury';
 import { removeLookAlikes } from './rules/lookAlikes';
@@ -43,7 +43,6 @@ const RULES = [
   ...NAMED_EMERGENCY_RULES,
   ...OBSERVATION_RULES,
   ...COOCCURRENCE_RULES,
-  ...IMPLIED_SIGN_RULES,
 ];
 
 /** Words that outweigh a rule's harmless reading. */
@@ -85,12 +84,17 @@ export function findRedFlags(text: string, ageDays: number | null): RedFlag[] {
   const effectiveAgeDays = knownAges.length > 0 ? Math.min(...knownAges) : null;
   const temperatures = readTemperatures(fullMessage);
   const hasFever = reportsFever(message, temperatures);
-  const ruleFlags = RULES.filter((rule) => hasFever || !rule.needsFever)
-    .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
-    .map(({ code, level }) => ({ code, level }));
+  const applyRules = (rules: RedFlagRule[]): RedFlag[] =>
+    rules
+      .filter((rule) => hasFever || !rule.needsFever)
+      .filter((rule) => matchesRule(rule, message, effectiveAgeDays))
+      .map(({ code, level }) => ({ code, level }));
   const flags = [
     ...temperatures.flatMap((celsius) => assessTemperature(celsius, effectiveAgeDays) ?? []),
-    ...ruleFlags,
+    ...applyRules(RULES),
   ].concat(assessCombinedSigns(message, hasFever, effectiveAgeDays) ?? []);
+  // What follows is less precise, so it adds nothing to a recognized emergency.
+  if (flags.some(({ level }) => level !== 'doctorToday')) return rankRedFlags(flags);
+  flags.push(...applyRules(FALLBACK_RULES));
   return rankRedFlags(addScoredFlag(flags, getWordScore(text, effectiveAgeDays), effectiveAgeDays));
 }

@@ -108,6 +108,11 @@ describe('conversations', () => {
     );
   });
 
+  it('advises on a new emergency before the previous one', () => {
+    const reply = sendMessages(['He is choking', 'It came out but now he is having a seizure']);
+    expect(reply.redFlag.code).toBe('seizure');
+  });
+
   it('finds a red flag that spans two messages', () => {
     expect(
       sendMessages(['She bumped her head', 'Now she has vomited'], { ageDays: 500 }).redFlag.code,

@@ -35,6 +35,15 @@ describe('findRedFlags', () => {
     expect(listCodes(text, 30)).toEqual([]);
   });
 
+  it.each([
+    ['he cant breathe and is turning blue', 'breathing', 'call112'],
+    ['I shook his foot and shouted and got nothing', 'unresponsive', 'call112'],
+    ['he swallowed an earbud, is that normal?', 'swallowedObject', 'emergency'],
+    ['her breathing seems off', 'breathing', 'emergency'],
+  ])('leads for "%s" with %s at %s', (text, code, level) => {
+    expect(findRedFlags(text, 400)[0]).toEqual({ code, level });
+  });
+
   it('lists the most severe flag first', () => {
     expect(listCodes('blood in her poo and now her lips are blue', 200)).toEqual([
       'skinColor',

@@ -4,7 +4,7 @@ import type { WordScore } from './wordScore';
 
 /** Chosen so that under 10% of ordinary questions are flagged, rules included. */
 const MIN_URGENT_SCORE = 4;
-/** Few false alarms reach this. A lower score never says to call 112 or outranks a rule. */
+/** Few false alarms reach this. A lower score neither gets the level `call112` nor outranks a rule. */
 const MIN_CONFIDENT_SCORE = 8;
 
 const LEVELS: Record<RedFlagCode, UrgencyLevel> = {
@@ -56,7 +56,7 @@ export function addScoredFlag(
   const minScore = ruleFlags.length > 0 ? MIN_CONFIDENT_SCORE : MIN_URGENT_SCORE;
   if (wordScore.score < minScore) return ruleFlags;
   const scoredFlag = toRedFlag(wordScore, ageDays);
-  // A rule is more often right about the level, and a confident score about the cause.
+  // For the same cause, a rule knows the level better.
   const hasSameCode = ruleFlags.some(({ code }) => code === scoredFlag.code);
-  return hasSameCode ? ruleFlags : [scoredFlag, ...ruleFlags];
+  return hasSameCode ? ruleFlags : [...ruleFlags, scoredFlag];
 }

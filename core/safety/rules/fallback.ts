@@ -1,16 +1,27 @@
 import { compilePhrasePair, compilePhrases } from '../../phrases';
 import { THREE_MONTHS_DAYS } from '../temperature';
 import type { RedFlagRule } from './rule';
-import { CANNOT, NOT, STOOL } from './sharedSigns';
+import { BREATH, CANNOT, NOT, STOOL } from './sharedSigns';
 
-// Emergencies that a parent implies by what was tried, taken or found.
+// Emergencies have more wordings than any list holds, while the harmless reasons to mention
+// breathing, blood or swallowing are few. These rules flag the subject and list the exceptions.
 
 /** Any negated verb: "won't", "gelmiyor", "alamadı". */
 const FAILURE = `${NOT}, ${CANNOT}, nothing, no use, \\w+m(iyor|uyor|adi|edi)\\w*, yok, nafile`;
+const FOOD = `food, milk, formula, puree, lumps?, bites?, meals?, fruit, banana, bread, pasta, yogh?urt, juice, seeds?, air,
+  yemek*, yemeg*, sut*, mama*, pure*, lokma*, meyve*, muz*, ekme[kg]*, yogur[td]*, corba*, cekirde[kg]*, hava`;
 const ADULT = `husband, partner, boyfriend, girlfriend, dad, father, uncle, nanny, (baby)?sitter, i,
   esim, kocam, sevgilim, babasi, amcasi, dayisi, bakici*`;
 
-export const IMPLIED_SIGN_RULES: RedFlagRule[] = [
+export const FALLBACK_RULES: RedFlagRule[] = [
+  {
+    code: 'breathing',
+    level: 'emergency',
+    signs: [compilePhrases(`${BREATH}, (for|enough|pull*|get|getting) air, airway, windpipe`)],
+    unless:
+      compilePhrases(`fine, normal*, calm*, easily, ok, okay, nose, snor*, snuffl*, mouth breath*, check*, listen*, monitor*, smell*, bad breath, (a|few|couple of|[2-9]) sec*, excited, sometimes slow*, (then|and) ~ (carries on|slows), exercise*, deep breath, how many, through @ mouth, hold* @ breath, breath holding,
+      rahat*, duzenli, burn*, burun*, horl*, kontrol*, dinl*, kok*, (birkac|[2-9]) saniye*, heyecan*, bazen yavas, sonra ~ (duzel|yavasl|devam)*, vakt*, firsat*, nefes kesici, egzersiz*, kac nefes, agzindan nefes, nefesini tut*`),
+  },
   {
     code: 'choking',
     level: 'call112',
@@ -55,10 +66,24 @@ export const IMPLIED_SIGN_RULES: RedFlagRule[] = [
   {
     code: 'seriousIllness',
     level: 'doctorToday',
+    signs: [compilePhrases('blood, bloody, bleeding, kan, kanl[ia], kaniyor, kanamasi')],
+    unless:
+      compilePhrases(`tests?, type, group, sugar, pressure, period, nipples?, gums?, nails?, lip, knee, graze*, scratch*, eczema, cord, stump, belly button, stopped, dried, tiny,
+      tahlil*, test*, grub*, deger*, sayim*, topu[kg]*, kan (al|ver|yap|uyus|ilac|surub|damla)*, adet*, meme*, gogus uc*, dis*, tirna*, duda[kg]*, dizi*, kasi*, egzama*, gobe[kg]*, durdu, azicik, hafif`),
+  },
+  {
+    code: 'seriousIllness',
+    level: 'doctorToday',
     signs: [compilePhrases('soft spot, fontanel*, bingildak*')],
     unless:
       compilePhrases(`clos*, puls*, touch*, wash*, brush*, size, small, large, flat, cradle cap, flak*, what is,
       kapan*, atiyor, atmasi, dokun*, yika*, kucuk, genis, dar, konak*, nedir`),
+  },
+  {
+    code: 'swallowedObject',
+    level: 'emergency',
+    signs: [compilePhrases('swallowed, ingested, yut(tu|mus)')],
+    unless: compilePhrases(FOOD),
   },
   {
     code: 'poisoning',

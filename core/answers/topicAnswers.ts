@@ -23,6 +23,7 @@ const RED_FLAG_TOPIC_IDS: Partial<Record<RedFlagCode, string[]>> = {
   jaundice: ['jaundice'],
   infection: ['umbilical-cord', 'sticky-eye', 'ear-infection'],
   headInjury: ['falls'],
+  injury: ['pets', 'cuts-and-grazes'],
   parentCrisis: ['parent-low-mood', 'parent-anger', 'parent-anxiety'],
   parentDistress: ['parent-low-mood', 'parent-exhaustion', 'parent-anger'],
   parentIllness: ['birth-recovery', 'engorgement-mastitis'],

@@ -14,6 +14,7 @@ import { MainRoute } from './MainRoute';
 import { navigationRef } from './navigationRef';
 import { ROUTES } from './routes';
 import type { RouteDefinition } from './routeTypes';
+import { useToastDismissal } from './useToastDismissal';
 
 const Stack = createNativeStackNavigator();
 const TRANSPARENT_THEME = {
@@ -49,11 +50,13 @@ export function RootNavigator({ areAssetsLoaded, isReady }: RootNavigatorProps) 
   const babyId = useBabiesStore((state) => (isSignedIn ? getSelectedBaby(state)?.id : undefined));
   const signedOutScreen = isReady ? SignInScreen : Screen;
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const handleStateChange = useToastDismissal();
   useInviteLinks(isSignedIn);
 
   return (
     <NavigationContainer
       ref={navigationRef}
+      onStateChange={handleStateChange}
       theme={TRANSPARENT_THEME}
       documentTitle={{ enabled: false }}
     >

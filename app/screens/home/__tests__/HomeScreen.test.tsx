@@ -3,6 +3,7 @@ import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { endSession, startSession } from '@/data/auth/session';
+import { showToast } from '@/stores/toast';
 
 const pressTile = (name) => fireEvent.press(screen.getByTestId(`quick-${name}`));
 
@@ -127,4 +128,15 @@ it('shows a record that the server rejected, with the reason', async () => {
   });
   pressTile('diaper');
   expect(await screen.findByText(/refused it: diaper: invalid/)).toBeTruthy();
+});
+
+it.each([
+  ['dismisses a confirmation', false, 0],
+  ['keeps an error', true, 1],
+])('%s when another screen opens', async (_description, isError, expectedCount) => {
+  await renderApp();
+  act(() => showToast({ message: 'A toast', isError }));
+  fireEvent.press(await screen.findByText('See all records'));
+  await flushPendingWork();
+  expect(screen.queryAllByText('A toast')).toHaveLength(expectedCount);
 });

@@ -53,8 +53,9 @@ export function fitWeightTable(
 ): WeightTable {
   const labels = [...new Set(examples.map(({ label }) => label))].sort();
   const counts = countFeatures(examples);
+  const getFrequency = (feature: string) => counts.get(feature) ?? 0;
   const vocabulary = [...counts.keys()]
-    .filter((feature) => counts.get(feature)! >= minFrequency)
+    .filter((feature) => getFrequency(feature) >= minFrequency)
     .sort();
   const indexesByFeature = new Map(vocabulary.map((feature, index) => [feature, index]));
   const toIndexes = (features: string[]) =>
@@ -66,7 +67,7 @@ export function fitWeightTable(
   const distractorRows = distractors.map(toIndexes);
   const regression = new SoftmaxRegression(vocabulary.length, labels.length);
   const getRandom = createRandom(1);
-  const pickItem = <Item>(items: Item[]) => items[Math.floor(getRandom(0, items.length))]!;
+  const pickItem = <Item>(items: Item[]) => items[Math.floor(getRandom(0, items.length))] as Item;
 
   function runEpochs(epochCount: number): void {
     for (let step = 0; step < epochCount * rows.length; step++) {
@@ -80,10 +81,7 @@ export function fitWeightTable(
   }
 
   runEpochs(EPOCH_COUNT);
-  regression.pruneWeights(
-    keptWeightCount,
-    vocabulary.map((feature) => counts.get(feature)!),
-  );
+  regression.pruneWeights(keptWeightCount, vocabulary.map(getFrequency));
   runEpochs(PRUNED_EPOCH_COUNT);
   return toWeightTable(regression, labels, vocabulary);
 }

@@ -4,6 +4,10 @@ const LEARNING_RATE = 1.5;
 const BIAS_LEARNING_RATE = 0.002;
 const INITIAL_SQUARED_GRADIENT = 0.1;
 
+function addAtIndex(values: Float32Array | Float64Array, index: number, delta: number): void {
+  values[index] = (values[index] ?? 0) + delta;
+}
+
 /** A multinomial logistic regression on binary features, fitted one example at a time by AdaGrad. */
 export class SoftmaxRegression {
   /** Indexed by `featureIndex * labelCount + labelIndex`. */
@@ -25,16 +29,16 @@ export class SoftmaxRegression {
     const { weights, biases, squaredGradients, labelCount, isPruned } = this;
     const scale = getFeatureScale(featureIndexes.length);
     const errors = this.getProbabilities(featureIndexes, scale);
-    errors[labelIndex]! -= 1;
+    addAtIndex(errors, labelIndex, -1);
     const squaredError = errors.reduce((sum, error) => sum + error ** 2, 0);
-    errors.forEach((error, index) => (biases[index]! -= BIAS_LEARNING_RATE * error));
+    errors.forEach((error, index) => addAtIndex(biases, index, -BIAS_LEARNING_RATE * error));
     for (const featureIndex of featureIndexes) {
-      squaredGradients[featureIndex]! += squaredError * scale ** 2;
-      const stepSize = (LEARNING_RATE * scale) / Math.sqrt(squaredGradients[featureIndex]!);
+      addAtIndex(squaredGradients, featureIndex, squaredError * scale ** 2);
+      const stepSize = (LEARNING_RATE * scale) / Math.sqrt(squaredGradients[featureIndex] ?? 1);
       const offset = featureIndex * labelCount;
       for (let index = 0; index < labelCount; index++) {
         if (isPruned && weights[offset + index] === 0) continue;
-        weights[offset + index]! -= stepSize * errors[index]!;
+        addAtIndex(weights, offset + index, -stepSize * (errors[index] ?? 0));
       }
     }
   }
@@ -43,7 +47,7 @@ export class SoftmaxRegression {
   pruneWeights(keptCount: number, featureFrequencies: number[]): void {
     const importances = this.weights.map(
       (weight, index) =>
-        Math.abs(weight) * featureFrequencies[Math.floor(index / this.labelCount)]! ** 0.25,
+        Math.abs(weight) * (featureFrequencies[Math.floor(index / this.labelCount)] ?? 0) ** 0.25,
     );
     const minImportance = importances.slice().sort().at(-keptCount) ?? 0;
     importances.forEach((importance, index) => {
@@ -59,7 +63,7 @@ export class SoftmaxRegression {
     for (const featureIndex of featureIndexes) {
       const offset = featureIndex * labelCount;
       for (let index = 0; index < labelCount; index++)
-        scores[index]! += weights[offset + index]! * scale;
+        addAtIndex(scores, index, (weights[offset + index] ?? 0) * scale);
     }
     return applySoftmax(scores);
   }

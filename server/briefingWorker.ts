@@ -1,4 +1,5 @@
 import { workerData } from 'piscina';
+import { requireMember } from './babies/access';
 import { composeFromLog, type BriefingTask } from './briefing/composeFromLog';
 import { Keyring } from './crypto/keyring';
 import { createPool } from './database/pool';
@@ -10,6 +11,7 @@ const settings = workerData as Settings;
 const keyring = new Keyring(settings.SECRET_KEY);
 const pool = createPool(settings.DATABASE_URL);
 
-export default function runTask(task: BriefingTask) {
-  return composeFromLog({ pool, keyring }, task);
+export default async function runTask({ babyId, ownerId, language, nowMs }: BriefingTask) {
+  const access = await requireMember({ pool, keyring }, ownerId, babyId);
+  return composeFromLog({ pool, getNowMs: () => nowMs }, access, language);
 }

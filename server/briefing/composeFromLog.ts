@@ -1,7 +1,7 @@
 import { composeBriefing } from '@aydede/core/briefingContent';
 import { createLogContext } from '@aydede/core/logFacts';
 import type { Language } from '@aydede/core/text';
-import { requireMember } from '../babies/access';
+import type { BabyAccess } from '../babies/access';
 import type { ServerContext } from '../context';
 import { loadBabyLog } from '../guidance/babyLog';
 import { toStoredBriefing, type StoredBriefing } from './storedBriefing';
@@ -17,11 +17,10 @@ export interface BriefingTask {
 export type BriefingComposer = (task: BriefingTask) => Promise<StoredBriefing>;
 
 export async function composeFromLog(
-  { pool, keyring }: Pick<ServerContext, 'pool' | 'keyring'>,
-  { babyId, ownerId, language, nowMs }: BriefingTask,
+  context: Pick<ServerContext, 'pool' | 'getNowMs'>,
+  access: BabyAccess,
+  language: Language,
 ): Promise<StoredBriefing> {
-  const access = await requireMember({ pool, keyring }, ownerId, babyId);
-  const log = await loadBabyLog({ pool, getNowMs: () => nowMs }, access);
-  const logContext = createLogContext(log, language);
+  const logContext = createLogContext(await loadBabyLog(context, access), language);
   return toStoredBriefing(composeBriefing(logContext), logContext);
 }

@@ -24,7 +24,7 @@ export async function createBriefing(
   context: ServerContext,
   access: BabyAccess,
   language: Language,
-  composeBriefing: BriefingComposer = (task) => composeFromLog(context, task),
+  composeBriefing: BriefingComposer = () => composeFromLog(context, access, language),
 ): Promise<StoredBriefing> {
   const { db, realtime, getNowMs } = context;
   const { babyId, ownerId, cipher, memberIds } = access;

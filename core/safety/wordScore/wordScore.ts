@@ -20,13 +20,15 @@ export interface WordScore {
 
 /** Lists each sentence and overlapping windows, so that an ordinary question cannot mask a sign. */
 function listSegments(message: string): string[][] {
-  const words = splitWords(message);
+  const sentences = message.split(' . ').map(splitWords);
+  const words = sentences.flat();
+  if (sentences.length === 1 && words.length <= WINDOW_WORD_COUNT) return sentences;
   const stride = WINDOW_WORD_COUNT / 2;
   const windowCount = Math.max(1, Math.ceil(words.length / stride) - 1);
   const windows = Array.from({ length: windowCount }, (_, index) =>
     words.slice(index * stride, index * stride + WINDOW_WORD_COUNT),
   );
-  return [...windows, ...message.split(' . ').map(splitWords)];
+  return [...windows, ...sentences];
 }
 
 function scoreSegment(words: string[], ageDays: number | null): WordScore {
